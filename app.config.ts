@@ -1,0 +1,53 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from './package.json';
+
+const APP_ID = 'org.example.landmarkidentifier';
+
+const config: ExpoConfig = {
+  name: 'Landmark Identifier',
+  slug: 'offline-landmark-identifier',
+  scheme: 'landmarks',
+  version,
+  userInterfaceStyle: 'automatic',
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  android: {
+    package: APP_ID,
+    // Without it Android 12 and later deliver motion at 5 Hz.
+    permissions: ['android.permission.HIGH_SAMPLING_RATE_SENSORS'],
+    blockedPermissions: [
+      'android.permission.ACTIVITY_RECOGNITION',
+      'android.permission.RECORD_AUDIO',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  web: { bundler: 'metro', output: 'single' },
+  plugins: [
+    'expo-router',
+    'expo-font',
+    'expo-asset',
+    [
+      'expo-camera',
+      {
+        cameraPermission: 'Shows the horizon behind the labels. Nothing is recorded.',
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'Finds the landmarks around you. It stays on this device.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+      },
+    ],
+    ['expo-sensors', { motionPermission: 'Keeps the labels on the horizon as you turn.' }],
+    '@maplibre/maplibre-react-native',
+  ],
+};
+
+export default config;

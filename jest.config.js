@@ -1,0 +1,43 @@
+const preset = require('jest-expo/jest-preset');
+
+const ESM_PACKAGES = ['@maplibre', 'rettime', 'until-async', '@open-draft', 'three/examples'];
+const aliases = {
+  '^@(core|data|state|features|ui|lib)/(.*)$': '<rootDir>/src/$1/$2',
+  '^@test/(.*)$': '<rootDir>/test/$1',
+};
+
+module.exports = {
+  testTimeout: 60000,
+  collectCoverageFrom: ['src/core/**/*.ts', '!**/*.d.ts'],
+  coverageReporters: ['text-summary'],
+  coverageThreshold: { global: { lines: 90, statements: 90, functions: 90, branches: 75 } },
+  projects: [
+    {
+      // Pure code and scripts run without React Native's mocks, which take seconds to load.
+      displayName: 'core',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/(src/core|scripts)/**/*.test.ts'],
+      moduleNameMapper: aliases,
+      transform: { '\\.m?[jt]s$': '<rootDir>/test/esbuildTransform.js' },
+      transformIgnorePatterns: [
+        'node_modules/(?!(geokdbush|kdbush|tinyqueue|flatqueue|quick-lru)/)',
+      ],
+    },
+    {
+      displayName: 'app',
+      preset: 'jest-expo',
+      testMatch: ['<rootDir>/src/(data|state|features|ui|lib)/**/*.test.ts?(x)'],
+      resolver: 'react-native-worklets/jest/resolver.js',
+      moduleNameMapper: {
+        ...aliases,
+        '^msw/node$': '<rootDir>/node_modules/msw/lib/node/index.js',
+      },
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/test/setupApp.js'],
+      transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+      transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+        pattern.replace('(.pnpm|', `(.pnpm|${ESM_PACKAGES.join('|')}|`),
+      ),
+    },
+  ],
+};
