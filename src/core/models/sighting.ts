@@ -1,0 +1,14 @@
+import type { Landmark } from './landmark';
+
+/** A landmark as seen from one observer. */
+export interface Sighting {
+  landmark: Landmark;
+  distanceM: number;
+  /** From true north. */
+  bearingDeg: number;
+  elevationAngleDeg: number;
+  /** False when terrain stands in the way. */
+  visible: boolean;
+  /** Higher wins a label. */
+  rank: number;
+}

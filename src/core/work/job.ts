@@ -1,0 +1,50 @@
+/**
+ * Long work that can pause. A bare `yield` offers a pause, and should come at least every few
+ * milliseconds on Hermes. Keep hot loops in plain functions: a generator's locals are slow there.
+ */
+export type Job<T> = Generator<Promise<unknown> | undefined, T, unknown>;
+
+/** `await`, inside a job: `const bytes = yield* waitFor(promise)`. */
+export function* waitFor<T>(promise: Promise<T>): Job<T> {
+  return (yield promise) as T;
+}
+
+export interface JobOptions {
+  /** Checked at every pause. A dropped job's promise resolves to undefined. */
+  isDropped?: () => boolean;
+  /** How long to work before the screen and sensors get a turn. */
+  sliceMs?: number;
+  /** Told the length of each unbroken stretch of work. */
+  onSlice?: (ms: number) => void;
+}
+
+const SLICE_MS = 8;
+
+export function runJob<T>(job: Job<T>, options?: Omit<JobOptions, 'isDropped'>): Promise<T>;
+export function runJob<T>(job: Job<T>, options: JobOptions): Promise<T | undefined>;
+export async function runJob<T>(job: Job<T>, options: JobOptions = {}): Promise<T | undefined> {
+  const { isDropped, sliceMs = SLICE_MS, onSlice } = options;
+  let sliceStartMs = Date.now();
+  let step = job.next();
+  while (!step.done) {
+    const spentMs = Date.now() - sliceStartMs;
+    if (!step.value && spentMs < sliceMs) {
+      step = job.next();
+      continue;
+    }
+    onSlice?.(spentMs);
+    const pause = step.value ?? new Promise((resume) => setTimeout(resume));
+    const resume = await pause.then(
+      (value) => () => job.next(value),
+      (error: unknown) => () => job.throw(error),
+    );
+    if (isDropped?.()) {
+      job.return(undefined as T);
+      return undefined;
+    }
+    sliceStartMs = Date.now();
+    step = resume();
+  }
+  onSlice?.(Date.now() - sliceStartMs);
+  return step.value;
+}
