@@ -1,0 +1,47 @@
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text, useTheme } from 'react-native-paper';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { BarButton } from '@ui/BarButton';
+
+import { SheetHost } from './SheetHost';
+
+interface Props {
+  title: string;
+  children: ReactNode;
+}
+
+function goBack(): void {
+  // A page opened by a link has nothing behind it.
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+/** A page above the tabs: a title, a way back, and the sheets. */
+export function PageFrame({ title, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <SafeAreaView style={[styles.fill, { backgroundColor: colors.elevation.level2 }]}>
+      <View role="banner" style={styles.header}>
+        <BarButton icon="arrow-left" label={t('common.back')} onPress={goBack} />
+        <Text variant="titleLarge" role="heading" style={styles.title}>
+          {title}
+        </Text>
+      </View>
+      <View role="main" style={[styles.fill, { backgroundColor: colors.background }]}>
+        {children}
+        <SheetHost />
+      </View>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1, overflow: 'hidden' },
+  header: { flexDirection: 'row', alignItems: 'center', gap: 4, padding: 4 },
+  title: { flex: 1 },
+});
