@@ -3,6 +3,7 @@ import { initReactI18next } from 'react-i18next';
 
 import { areas } from './strings/areas';
 import { common, kinds, measures, screens, shell } from './strings/common';
+import { credits } from './strings/credits';
 import { horizon } from './strings/horizon';
 import { landmark } from './strings/landmark';
 import { map } from './strings/map';
@@ -18,6 +19,7 @@ import { viewpoint } from './strings/viewpoint';
 const translation = {
   areas,
   common,
+  credits,
   horizon,
   kinds,
   landmark,
