@@ -1,0 +1,132 @@
+import { LANDMARK_KINDS, type Landmark, type LandmarkKind } from '@core/models/landmark';
+import type { Job } from '@core/work/job';
+
+import { cachedReader } from './cache';
+import { decodeColumns, encodeColumns, type Columns } from './columns';
+import { decodeRows, encodeRows, type LandmarkCell } from './landmarkRows';
+import type { Pack } from './reader';
+import { REGION_DEG, regionFile, type PackEntry } from './writer';
+
+const CELL_ROWS = 256;
+const OVERVIEW_DEG = 16;
+const OVERVIEW_FILE = 'overview';
+const TABLE_KEY = 'landmarks';
+/** The table's bounds are rounded outwards to this grid. */
+export const BOUND_UNITS_PER_DEG = 128;
+
+const TABLE = {
+  west: 'i16',
+  south: 'i16',
+  east: 'i16',
+  north: 'i16',
+  topProminence: 'u8',
+  kindMask: 'u8',
+} as const;
+
+/** One row for each cell, in falling order of `topProminence`. */
+export type CellTable = Columns<typeof TABLE>;
+
+interface PlannedCell {
+  file: string;
+  rows: Landmark[];
+}
+
+/**
+ * A pyramid: each square keeps its most prominent landmarks and hands the rest down to smaller
+ * squares. Cells stay small however dense the data, and what matters most is in very few of them.
+ */
+function planCells(landmarks: readonly Landmark[]): PlannedCell[] {
+  const cells: PlannedCell[] = [];
+  function fill(ranked: Landmark[], sizeDeg: number): void {
+    const isOverview = sizeDeg === OVERVIEW_DEG;
+    for (const square of groupBySquare(ranked, sizeDeg)) {
+      const { lat, lon } = square[0]!;
+      const file = isOverview ? OVERVIEW_FILE : `places_${regionFile(lat, lon)}`;
+      cells.push({ file, rows: square.slice(0, CELL_ROWS) });
+      const rest = square.slice(CELL_ROWS);
+      if (isOverview) fill(rest, REGION_DEG);
+      else fill(rest, rest.length <= CELL_ROWS * 2 ? sizeDeg : sizeDeg / 2);
+    }
+  }
+  const ranked = [...landmarks].sort(
+    (a, b) => b.prominence - a.prominence || (a.id < b.id ? -1 : 1),
+  );
+  fill(ranked, OVERVIEW_DEG);
+  return cells.sort((a, b) => b.rows[0]!.prominence - a.rows[0]!.prominence);
+}
+
+function groupBySquare(landmarks: Landmark[], sizeDeg: number): Landmark[][] {
+  const squares = new Map<string, Landmark[]>();
+  for (const landmark of landmarks) {
+    const name = `${Math.floor(landmark.lat / sizeDeg)} ${Math.floor(landmark.lon / sizeDeg)}`;
+    if (!squares.get(name)?.push(landmark)) squares.set(name, [landmark]);
+  }
+  return [...squares.values()];
+}
+
+export function kindMaskOf(kinds: readonly LandmarkKind[]): number {
+  return kinds.reduce((mask, kind) => mask | (1 << LANDMARK_KINDS.indexOf(kind)), 0);
+}
+
+export function cellKey(cell: number): string {
+  return `landmarks/${cell}`;
+}
+
+export function landmarkEntries(landmarks: readonly Landmark[]): PackEntry[] {
+  const cells = planCells(landmarks);
+  const scaled = (rows: Landmark[], axis: 'lat' | 'lon'): number[] =>
+    rows.map((row) => row[axis] * BOUND_UNITS_PER_DEG);
+  const table = encodeColumns(TABLE, {
+    west: cells.map(({ rows }) => Math.floor(Math.min(...scaled(rows, 'lon')))),
+    south: cells.map(({ rows }) => Math.floor(Math.min(...scaled(rows, 'lat')))),
+    east: cells.map(({ rows }) => Math.ceil(Math.max(...scaled(rows, 'lon')))),
+    north: cells.map(({ rows }) => Math.ceil(Math.max(...scaled(rows, 'lat')))),
+    topProminence: cells.map(({ rows }) => rows[0]!.prominence),
+    kindMask: cells.map(({ rows }) => kindMaskOf(rows.map((row) => row.kind))),
+  });
+  return [
+    { key: TABLE_KEY, file: OVERVIEW_FILE, bytes: table },
+    ...cells.map(({ file, rows }, cell) => ({ key: cellKey(cell), file, bytes: encodeRows(rows) })),
+  ];
+}
+
+/** Where `landmarkEntries` puts each of the same landmarks: a u32 for `readLandmarks`. */
+export function landmarkRefs(landmarks: readonly Landmark[]): Map<Landmark, number> {
+  const refs = new Map<Landmark, number>();
+  planCells(landmarks).forEach(({ rows }, cell) =>
+    rows.forEach((landmark, row) => refs.set(landmark, cell * CELL_ROWS + row)),
+  );
+  return refs;
+}
+
+const CELL_CACHE_BYTES = 16e6;
+/** A row's columns and text, and the object made from them. */
+const BYTES_PER_ROW = 320;
+
+const readTableEntry = cachedReader(Infinity, (bytes) => decodeColumns(TABLE, bytes));
+const readCellEntry = cachedReader(
+  CELL_CACHE_BYTES,
+  decodeRows,
+  (cell) => cell.columns.lat.length * BYTES_PER_ROW,
+);
+
+export function readCellTable(pack: Pack): Job<CellTable> {
+  return readTableEntry(pack, TABLE_KEY);
+}
+
+export function readCell(pack: Pack, cell: number): Job<LandmarkCell> {
+  return readCellEntry(pack, cellKey(cell));
+}
+
+/** The landmarks behind numbers from `landmarkRefs`, in the same order. */
+export function* readLandmarks(pack: Pack, refs: readonly number[]): Job<Landmark[]> {
+  const cells = refs.map((ref) => Math.floor(ref / CELL_ROWS));
+  pack.prefetch(cells.map(cellKey));
+  const landmarks: Landmark[] = [];
+  for (let at = 0; at < refs.length; at++) {
+    const cell = yield* readCell(pack, cells[at]!);
+    landmarks.push(cell.landmarks()[refs[at]! % CELL_ROWS]!);
+    yield;
+  }
+  return landmarks;
+}
