@@ -33,7 +33,7 @@ export function encodeColumns<L extends Layout>(
   layout: L,
   values: Record<keyof L, ArrayLike<number>>,
 ): Uint8Array {
-  const columns = Object.entries(layout).map(([name, type]) => new ARRAYS[type](values[name]));
+  const columns = Object.entries(layout).map(([name, type]) => new ARRAYS[type](values[name]!));
   const lengths = Uint32Array.from(columns, (column) => column.length);
   return joinAligned([lengths, ...columns]);
 }

@@ -1,4 +1,4 @@
-import { LANDMARK_KINDS, type Landmark, type LandmarkKind } from '@core/models/landmark';
+import { LANDMARK_KINDS, type Landmark } from '@core/models/landmark';
 import type { Job } from '@core/work/job';
 
 import { cachedReader } from './cache';
@@ -19,11 +19,11 @@ const TABLE = {
   south: 'i16',
   east: 'i16',
   north: 'i16',
-  topProminence: 'u8',
-  kindMask: 'u8',
+  /** Six to a cell, in the order of LANDMARK_KINDS: the kind's top prominence, or −1 for none. */
+  topProminence: 'i16',
 } as const;
 
-/** One row for each cell, in falling order of `topProminence`. */
+/** One row for each cell. */
 export type CellTable = Columns<typeof TABLE>;
 
 interface PlannedCell {
@@ -52,7 +52,7 @@ function planCells(landmarks: readonly Landmark[]): PlannedCell[] {
     (a, b) => b.prominence - a.prominence || (a.id < b.id ? -1 : 1),
   );
   fill(ranked, OVERVIEW_DEG);
-  return cells.sort((a, b) => b.rows[0]!.prominence - a.rows[0]!.prominence);
+  return cells;
 }
 
 function groupBySquare(landmarks: Landmark[], sizeDeg: number): Landmark[][] {
@@ -62,10 +62,6 @@ function groupBySquare(landmarks: Landmark[], sizeDeg: number): Landmark[][] {
     if (!squares.get(name)?.push(landmark)) squares.set(name, [landmark]);
   }
   return [...squares.values()];
-}
-
-export function kindMaskOf(kinds: readonly LandmarkKind[]): number {
-  return kinds.reduce((mask, kind) => mask | (1 << LANDMARK_KINDS.indexOf(kind)), 0);
 }
 
 export function cellKey(cell: number): string {
@@ -81,8 +77,9 @@ export function landmarkEntries(landmarks: readonly Landmark[]): PackEntry[] {
     south: cells.map(({ rows }) => Math.floor(Math.min(...scaled(rows, 'lat')))),
     east: cells.map(({ rows }) => Math.ceil(Math.max(...scaled(rows, 'lon')))),
     north: cells.map(({ rows }) => Math.ceil(Math.max(...scaled(rows, 'lat')))),
-    topProminence: cells.map(({ rows }) => rows[0]!.prominence),
-    kindMask: cells.map(({ rows }) => kindMaskOf(rows.map((row) => row.kind))),
+    topProminence: cells.flatMap(({ rows }) =>
+      LANDMARK_KINDS.map((kind) => rows.find((row) => row.kind === kind)?.prominence ?? -1),
+    ),
   });
   return [
     { key: TABLE_KEY, file: OVERVIEW_FILE, bytes: table },
