@@ -35,7 +35,11 @@ export function cellsInCircle(table: CellTable, centre: LatLon, radiusM: number)
     const southLat = south[cell]! / BOUND_UNITS_PER_DEG;
     const northLat = north[cell]! / BOUND_UNITS_PER_DEG;
     const nearestM = Math.min(
-      distanceToM(centre, clamp(closestLatOnMeridian(centre.lat, gapDeg), southLat, northLat), gapDeg),
+      distanceToM(
+        centre,
+        clamp(closestLatOnMeridian(centre.lat, gapDeg), southLat, northLat),
+        gapDeg,
+      ),
       distanceToM(centre, southLat, gapDeg),
       distanceToM(centre, northLat, gapDeg),
     );
@@ -79,7 +83,8 @@ export function rowsInCircle(cell: LandmarkCell, centre: LatLon, radiusM: number
     if (northRad > arcRad || northRad < -arcRad) continue;
     const sinHalfLat = sin(northRad / 2);
     const sinHalfLon = sin((lon[row]! * radPerUnit - centreLonRad) / 2);
-    if (sinHalfLat * sinHalfLat + cosCentre * cos(latRad) * sinHalfLon * sinHalfLon > limit) continue;
+    if (sinHalfLat * sinHalfLat + cosCentre * cos(latRad) * sinHalfLon * sinHalfLon > limit)
+      continue;
     landmarks ??= cell.landmarks();
     inside.push(landmarks[row]!);
   }
