@@ -1,10 +1,22 @@
+import { getLocales } from 'expo-localization';
 import { create } from 'zustand';
 
 import { LANDMARK_KINDS } from '@core/models/landmark';
-import { CAMERA_FOV_DEG, type Settings } from '@core/models/settings';
+import { CAMERA_FOV_DEG, type Settings, type Units } from '@core/models/settings';
+import { SETTING_CHECKS } from '@core/saved/records';
+import { openShelf } from '@data/storage/shelf';
+
+import { reportUnread, reportUnwritten } from './storageTrouble';
+
+function localUnits(): Units {
+  const { measurementSystem, regionCode } = getLocales()[0];
+  // Browsers name no system, only a region.
+  const isImperial = measurementSystem ? measurementSystem === 'us' : regionCode === 'US';
+  return isImperial ? 'imperial' : 'metric';
+}
 
 export const useSettings = create<Settings>(() => ({
-  units: 'metric',
+  units: localUnits(),
   radiusKm: 200,
   radarOrientation: 'north',
   maxLabels: 40,
@@ -13,6 +25,34 @@ export const useSettings = create<Settings>(() => ({
   cameraFovDeg: CAMERA_FOV_DEG.usual,
 }));
 
+const shelf = openShelf<unknown>('settings', (name) =>
+  Object.hasOwn(SETTING_CHECKS, name) ? SETTING_CHECKS[name as keyof Settings] : null,
+);
+
 export function changeSettings(change: Partial<Settings>): void {
   useSettings.setState(change);
+  for (const [name, value] of Object.entries(change)) {
+    shelf.write(name, value).catch(reportUnwritten);
+  }
+}
+
+export async function restoreSettings(): Promise<void> {
+  const before = useSettings.getState();
+  try {
+    for (const [name, record] of await shelf.readAll()) {
+      const field = name as keyof Settings;
+      const current = useSettings.getState()[field];
+      if ('fault' in record) reportUnread('settings', record.fault);
+      // A change made during the read is the later word. An equal list would restart the survey.
+      else if (current === before[field] && String(current) !== String(record.data)) {
+        useSettings.setState({ [field]: record.data });
+      }
+    }
+  } catch {
+    reportUnread('settings', 'failed');
+  }
+}
+
+export function followSettingsOfOtherTabs(): () => void {
+  return shelf.watch(() => void restoreSettings());
 }

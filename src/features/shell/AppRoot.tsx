@@ -3,6 +3,8 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { useStoredState } from '@features/saved/useStoredState';
+import { ViewpointLinks } from '@features/viewpoint/ViewpointLinks';
 import { FONT_ASSETS } from '@ui/fonts';
 
 import { AppProviders } from './AppProviders';
@@ -10,9 +12,16 @@ import { AppProviders } from './AppProviders';
 export function AppRoot(): ReactElement {
   const [fontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const animation = useReducedMotion() ? 'none' : 'default';
+  const isRestored = useStoredState();
+  const isReady = isRestored && (fontsLoaded || fontError !== null);
   return (
-    <AppProviders>
-      {(fontsLoaded || fontError) && <Stack screenOptions={{ headerShown: false, animation }} />}
-    </AppProviders>
+    <>
+      {isRestored && (
+        <AppProviders>
+          {isReady && <Stack screenOptions={{ headerShown: false, animation }} />}
+        </AppProviders>
+      )}
+      <ViewpointLinks canNavigate={isReady} />
+    </>
   );
 }

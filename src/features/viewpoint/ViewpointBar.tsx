@@ -1,0 +1,87 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Text, useTheme } from 'react-native-paper';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { heightText, latLonText } from '@lib/format';
+import { useScene } from '@state/scene';
+import { useSettings } from '@state/settings';
+import { openViewpointSheet } from '@state/sheets';
+import { useViewpoint } from '@state/viewpoint';
+import { BarButton } from '@ui/BarButton';
+import { Glyph } from '@ui/Glyph';
+import { GUTTER } from '@ui/theme';
+
+const GLYPHS = {
+  gps: 'crosshairs-gps',
+  lastFix: 'crosshairs-question',
+  seeking: 'crosshairs-question',
+  noSignal: 'crosshairs-off',
+  manual: 'map-marker',
+} as const;
+
+function useMode(): keyof typeof GLYPHS {
+  return useViewpoint(({ active, location }) => {
+    if (active.mode === 'gps') return location === 'fixed' ? 'gps' : 'lastFix';
+    return location === 'waiting' ? 'seeking' : location === 'unavailable' ? 'noSignal' : 'manual';
+  });
+}
+
+export function ViewpointBar(): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const mode = useMode();
+  const units = useSettings((settings) => settings.units);
+  const coordinates = useViewpoint(({ active }) => latLonText(active));
+  const altitude = useScene(({ observer }) => observer && heightText(observer.altitudeMslM, units));
+  const modeText = t(`viewpoint.bar.${mode}`);
+  const place = altitude ? `${coordinates} · ${altitude}` : coordinates;
+  return (
+    <SafeAreaView
+      role="banner"
+      edges={['top', 'left', 'right']}
+      style={[styles.bar, { backgroundColor: colors.elevation.level2 }]}
+    >
+      <Pressable
+        role="button"
+        testID="viewpoint-bar"
+        aria-label={t('viewpoint.bar.spoken', { mode: modeText, place })}
+        onPress={openViewpointSheet}
+        style={({ pressed }) => [styles.viewpoint, pressed && styles.pressed]}
+      >
+        <Glyph name={GLYPHS[mode]} size={22} color={colors.primary} />
+        <View style={styles.texts}>
+          <Text variant="labelLarge">{modeText}</Text>
+          <Text variant="bodyMedium">{place}</Text>
+        </View>
+      </Pressable>
+      <BarButton
+        icon="magnify"
+        label={t('screens.search')}
+        onPress={() => router.navigate('/search')}
+      />
+      <BarButton
+        icon="cog-outline"
+        label={t('screens.settings')}
+        onPress={() => router.navigate('/settings')}
+      />
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', paddingRight: 4 },
+  viewpoint: {
+    flex: 1,
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingLeft: GUTTER,
+    outlineOffset: -2,
+  },
+  pressed: { opacity: 0.7 },
+  texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
+});
