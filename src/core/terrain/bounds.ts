@@ -1,0 +1,73 @@
+import { RAD_PER_DEG } from '@core/geo/angles';
+
+import {
+  BLOCKS_PER_DEG,
+  M_PER_DEG,
+  PIN_SHARE_SLOPE,
+  pinSquares,
+  type Pin,
+  type TerrainBounds,
+  type TerrainGrid,
+} from './cell';
+
+/** Each block's highest point and steepest slope, never understated. Worked out when packing. */
+export function boundsOf(grid: TerrainGrid, pins: readonly Pin[]): TerrainBounds {
+  const blockTopM = new Int16Array(BLOCKS_PER_DEG * BLOCKS_PER_DEG);
+  const blockSlope = new Float32Array(blockTopM.length);
+  const step = grid.postsPerDeg / BLOCKS_PER_DEG;
+  for (let block = 0; block < blockTopM.length; block++) {
+    const column = (block % BLOCKS_PER_DEG) * step;
+    const row = Math.floor(block / BLOCKS_PER_DEG) * step;
+    const { highM, slope } = survey(grid, [column, row, column + step - 1, row + step - 1]);
+    blockTopM[block] = highM;
+    blockSlope[block] = slope;
+  }
+
+  // One summit and one valley floor act at any point, so the worst of each is added.
+  const raising = new Float32Array(blockTopM.length);
+  const lowering = new Float32Array(blockTopM.length);
+  for (const pin of pins) {
+    const { lowM, highM } = survey(grid, pinSquares(grid, pin, grid.postsPerDeg));
+    const pullM = pin.isSummit ? pin.heightM - lowM : highM - pin.heightM;
+    const added = pin.isSummit ? raising : lowering;
+    const [west, south, east, north] = pinSquares(grid, pin, BLOCKS_PER_DEG);
+    for (let row = south; row <= north; row++) {
+      for (let column = west; column <= east; column++) {
+        const block = row * BLOCKS_PER_DEG + column;
+        added[block] = Math.max(added[block]!, (pullM * PIN_SHARE_SLOPE) / pin.reachM);
+        if (pin.isSummit) blockTopM[block] = Math.max(blockTopM[block]!, pin.heightM);
+      }
+    }
+  }
+  return {
+    blockTopM,
+    blockSlope: blockSlope.map((slope, block) => slope + raising[block]! + lowering[block]!),
+    topM: Math.max(...blockTopM),
+  };
+}
+
+function survey(
+  { south, postsPerDeg, postsM }: TerrainGrid,
+  [column0, row0, column1, row1]: [number, number, number, number],
+): { lowM: number; highM: number; slope: number } {
+  const northM = M_PER_DEG / postsPerDeg;
+  const eastM = northM * Math.cos(Math.min(89, Math.abs(south + 0.5) + 0.5) * RAD_PER_DEG);
+  let lowM = Infinity;
+  let highM = -Infinity;
+  let slopeSquared = 0;
+  for (let row = row0; row <= row1; row++) {
+    for (let column = column0; column <= column1; column++) {
+      const at = row * (postsPerDeg + 1) + column;
+      const sw = postsM[at]!;
+      const se = postsM[at + 1]!;
+      const nw = postsM[at + postsPerDeg + 1]!;
+      const ne = postsM[at + postsPerDeg + 2]!;
+      const eastward = Math.max(Math.abs(se - sw), Math.abs(ne - nw)) / eastM;
+      const northward = Math.max(Math.abs(nw - sw), Math.abs(ne - se)) / northM;
+      lowM = Math.min(lowM, sw, se, nw, ne);
+      highM = Math.max(highM, sw, se, nw, ne);
+      slopeSquared = Math.max(slopeSquared, eastward * eastward + northward * northward);
+    }
+  }
+  return { lowM, highM, slope: Math.sqrt(slopeSquared) };
+}
