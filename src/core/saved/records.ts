@@ -36,7 +36,7 @@ export interface ViewpointChoice {
 export type Check<T> = (value: unknown) => value is T;
 type Checks<T> = { [Field in keyof T]-?: Check<T[Field]> };
 
-function shape<T>(checks: Checks<T>): Check<T> {
+export function shape<T>(checks: Checks<T>): Check<T> {
   const fields = Object.keys(checks) as (keyof T)[];
   return (value): value is T =>
     typeof value === 'object' &&
@@ -44,15 +44,15 @@ function shape<T>(checks: Checks<T>): Check<T> {
     fields.every((field) => checks[field]((value as T)[field]));
 }
 
-function oneOf<const T>(...choices: T[]): Check<T> {
+export function oneOf<const T>(...choices: T[]): Check<T> {
   return (value): value is T => choices.includes(value as T);
 }
 
-function between(min: number, max: number): Check<number> {
+export function between(min: number, max: number): Check<number> {
   return (value): value is number => typeof value === 'number' && value >= min && value <= max;
 }
 
-function text(holds: (value: string) => boolean = () => true): Check<string> {
+export function text(holds: (value: string) => boolean = () => true): Check<string> {
   return (value): value is string => typeof value === 'string' && holds(value);
 }
 

@@ -1,0 +1,58 @@
+import type { Landmark } from '@core/models/landmark';
+
+import { pointInWindow, type MapWindow } from './mercator';
+
+export interface PixelRect {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
+export interface LabelRules {
+  /** A label stands on its landmark, centred, and reaches `footPx` below it. */
+  sizeOf: (landmark: Landmark) => { width: number; height: number };
+  footPx: number;
+  /** Controls and marks that no label may touch. */
+  obstacles: readonly PixelRect[];
+  maxLabels: number;
+  /** Labelled first, and wherever it lies in the window. */
+  selected: Landmark | null;
+}
+
+const GAP_PX = 4;
+
+function areApart(a: PixelRect, b: PixelRect): boolean {
+  return (
+    a.x + a.width + GAP_PX <= b.x ||
+    b.x + b.width + GAP_PX <= a.x ||
+    a.y + a.height + GAP_PX <= b.y ||
+    b.y + b.height + GAP_PX <= a.y
+  );
+}
+
+/** The landmarks that get a label, most prominent first: of two that overlap, the lesser goes. */
+export function thinLabels(
+  candidates: readonly Landmark[],
+  view: MapWindow,
+  { sizeOf, footPx, obstacles, maxLabels, selected }: LabelRules,
+): Landmark[] {
+  const ranked = [...candidates].sort(
+    (a, b) => b.prominence - a.prominence || (a.id < b.id ? -1 : 1),
+  );
+  const taken = [...obstacles];
+  const kept: Landmark[] = [];
+  for (const landmark of selected ? [selected, ...ranked] : ranked) {
+    if (kept.length >= maxLabels) break;
+    const { xPx, yPx } = pointInWindow(view, landmark);
+    if (xPx < 0 || xPx > view.widthPx || yPx < 0 || yPx > view.heightPx) continue;
+    const { width, height } = sizeOf(landmark);
+    const rect = { x: xPx - width / 2, y: yPx + footPx - height, width, height };
+    const isWhole = rect.x >= 0 && rect.x + width <= view.widthPx && rect.y >= 0;
+    const isFirstChoice = landmark === selected && kept.length === 0;
+    if (!isFirstChoice && !(isWhole && taken.every((other) => areApart(rect, other)))) continue;
+    taken.push(rect);
+    kept.push(landmark);
+  }
+  return kept;
+}

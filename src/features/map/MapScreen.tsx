@@ -1,0 +1,143 @@
+import { router } from 'expo-router';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { useTheme } from 'react-native-paper';
+
+import type { PixelRect } from '@core/map/labels';
+import { tileCoverage } from '@core/map/tiles';
+import { KindChips } from '@features/shell/KindChips';
+import { TabFrame } from '@features/shell/TabFrame';
+import { useIsShown } from '@features/shell/useIsShown';
+import { useDrawnAreas } from '@state/mapAreas';
+import { useScene } from '@state/scene';
+import { useViewpoint } from '@state/viewpoint';
+import { ActionButton } from '@ui/ActionButton';
+import { BlankState } from '@ui/BlankState';
+import { Glyph } from '@ui/Glyph';
+import { Notice } from '@ui/Notice';
+import { RoundButton } from '@ui/RoundButton';
+import { GUTTER, MAP_COLORS } from '@ui/theme';
+
+import { LazyMapCanvas } from './LazyMapCanvas';
+import { MapButton } from './MapButton';
+import { moveViewpoint } from './moveViewpoint';
+import { TileNotes } from './TileNotes';
+import { useCandidates } from './useCandidates';
+import { useMapWindow } from './useMapWindow';
+import { usePins } from './usePins';
+
+export function MapScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { dark: isDark } = useTheme();
+  const { view, target, goTo, onSettle, onLayout } = useMapWindow();
+  const shownView = useIsShown() ? view : null;
+  const areas = useDrawnAreas();
+  const { landmarks, failure, retry } = useCandidates(shownView);
+  const hasSceneFailed = useScene((scene) => scene.status === 'failed');
+
+  const [controls, setControls] = useState<Record<string, PixelRect>>({});
+  const obstacles = useMemo(() => Object.values(controls), [controls]);
+  const pins = usePins(shownView, landmarks, obstacles);
+  const measure =
+    (name: string) =>
+    ({ nativeEvent: { layout } }: LayoutChangeEvent): void =>
+      setControls((rects) => ({ ...rects, [name]: layout }));
+
+  const [hasFailed, setHasFailed] = useState(false);
+  const onFail = useCallback(() => setHasFailed(true), []);
+  if (hasFailed) {
+    return (
+      <TabFrame>
+        <BlankState icon="map-outline" title={t('map.failed')} hint={t('map.failedHint')}>
+          <ActionButton
+            mode="contained"
+            label={t('common.retry')}
+            onPress={() => setHasFailed(false)}
+          />
+        </BlankState>
+      </TabFrame>
+    );
+  }
+
+  const { centre, zoom } = view ?? target;
+  const readyAreas = areas.filter((area) => area.state === 'ready');
+  const aboveChips = { bottom: controls.chips?.height ?? 0 };
+  const colors = MAP_COLORS[isDark ? 'dark' : 'light'];
+  return (
+    <TabFrame>
+      <View onLayout={onLayout} style={[styles.fill, { backgroundColor: colors.land }]}>
+        {/* Controls come first for the keyboard, ahead of up to 80 labels. */}
+        <View onLayout={measure('top')} style={[styles.over, styles.top]}>
+          <View style={styles.searchRow}>
+            <MapButton
+              icon="magnify"
+              label={t('map.search')}
+              onPress={() => router.push('/search')}
+              style={styles.search}
+            />
+            <MapButton
+              icon="format-list-bulleted"
+              label={t('screens.nearby')}
+              onPress={() => router.push('/nearby')}
+            />
+          </View>
+          {failure && !hasSceneFailed && (
+            <Notice
+              text={t('shell.dataFailed', { reason: failure })}
+              action={{ label: t('common.retry'), onPress: retry }}
+            />
+          )}
+        </View>
+        <View onLayout={measure('rail')} style={[styles.over, styles.rail, aboveChips]}>
+          <RoundButton icon="plus" label={t('map.zoomIn')} onPress={() => goTo(centre, zoom + 1)} />
+          <RoundButton
+            icon="minus"
+            label={t('map.zoomOut')}
+            onPress={() => goTo(centre, zoom - 1)}
+          />
+          <RoundButton
+            icon="crosshairs-gps"
+            label={t('map.showViewpoint')}
+            onPress={() => goTo(useViewpoint.getState().active, zoom)}
+          />
+          <RoundButton
+            icon="map-marker-plus-outline"
+            label={t('map.setViewpoint')}
+            onPress={() => moveViewpoint(centre)}
+          />
+        </View>
+        <View onLayout={measure('notes')} style={[styles.over, styles.notes, aboveChips]}>
+          {view && (
+            <TileNotes
+              showsGrid={tileCoverage(readyAreas, view) !== 'all'}
+              showsTiles={tileCoverage(areas, view) !== 'none'}
+            />
+          )}
+        </View>
+        <View onLayout={measure('chips')} style={[styles.over, styles.chips]}>
+          <KindChips />
+        </View>
+        <LazyMapCanvas
+          {...{ target, isDark, areas, pins, onSettle, onFail }}
+          onLongPress={moveViewpoint}
+        />
+        <View style={styles.centre}>
+          <Glyph name="plus" size={20} color={colors.border} />
+        </View>
+      </View>
+    </TabFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  over: { position: 'absolute', zIndex: 1, pointerEvents: 'box-none' },
+  top: { top: GUTTER, left: GUTTER, right: GUTTER, maxWidth: 520, gap: 8 },
+  searchRow: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, pointerEvents: 'box-none' },
+  search: { flexGrow: 1 },
+  rail: { right: GUTTER, gap: 8 },
+  notes: { left: GUTTER, maxWidth: '76%', gap: 4, alignItems: 'flex-start' },
+  chips: { left: 0, bottom: 0, maxWidth: '100%' },
+  centre: { position: 'absolute', top: '50%', left: '50%', margin: -10, pointerEvents: 'none' },
+});
