@@ -1,3 +1,4 @@
+import { geoidHeightM } from '@core/geo/geoid';
 import type { Position } from '@core/models/position';
 
 export interface Fix {
@@ -36,10 +37,11 @@ export function fixFrom(coords: Coords, receiver: Receiver): Fix {
   const place = { lat: coords.latitude, lon: coords.longitude };
   // "No altitude" is null in browsers, exactly 0 on Android and a negative accuracy on iOS.
   const hasAltitude = !!altitude && (altitudeAccuracy ?? 0) >= 0;
+  const geoidM = receiver.altitudeDatum === 'ellipsoid' ? geoidHeightM(place) : 0;
   const isMoving = (speed ?? 0) >= MOVING_M_PER_S;
   return {
     position: hasAltitude
-      ? { ...place, altitudeM: altitude, altitudeRef: 'msl' }
+      ? { ...place, altitudeM: altitude - geoidM, altitudeRef: 'msl' }
       : { ...place, altitudeM: 0, altitudeRef: 'agl' },
     trackDeg: isMoving && heading !== null && heading >= 0 ? heading : null,
     lifeS: isMoving ? LIFE_MOVING_S : receiver.lifeAtRestS,
