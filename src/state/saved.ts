@@ -92,7 +92,7 @@ function put<Entry extends SavedEntry>(
   });
 }
 
-/** This and the edits below reject when storage refuses; `writeFailureText` words the reason. */
+/** This and `reviseEntry` reject when storage refuses; `writeFailureText` words the reason. */
 export function saveViewpoint(
   name: string,
   { lat, lon, altitudeM, altitudeRef }: Position,
@@ -111,11 +111,13 @@ export function reviseEntry<Entry extends SavedEntry>(
   return put(entry, (stored) => ({ ...stored, ...change, ...stamp }));
 }
 
+/** Says in a toast how it went. */
 export function deleteEntry(entry: SavedEntry): Promise<void> {
   return inTurn(async () => {
     await shelf.remove(keyOf(entry));
     useSaved.setState({ entries: entriesBesides(entry) });
-  });
+    showToast(t('saved.deleted', { name: entry.name }));
+  }).catch((error) => showToast(t('saved.notDeleted', { reason: writeFailureText(error) })));
 }
 
 /** Says in a toast how it went. Saving a landmark again changes nothing. */

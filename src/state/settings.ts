@@ -1,7 +1,7 @@
 import { getLocales } from 'expo-localization';
 import { create } from 'zustand';
 
-import { LANDMARK_KINDS } from '@core/models/landmark';
+import { LANDMARK_KINDS, type LandmarkKind } from '@core/models/landmark';
 import { CAMERA_FOV_DEG, type Settings, type Units } from '@core/models/settings';
 import { SETTING_CHECKS } from '@core/saved/records';
 import { openShelf } from '@data/storage/shelf';
@@ -34,6 +34,11 @@ export function changeSettings(change: Partial<Settings>): void {
   for (const [name, value] of Object.entries(change)) {
     shelf.write(name, value).catch(reportUnwritten);
   }
+}
+
+export function toggleKind(kind: LandmarkKind): void {
+  const { kinds } = useSettings.getState();
+  changeSettings({ kinds: LANDMARK_KINDS.filter((k) => kinds.includes(k) !== (k === kind)) });
 }
 
 export async function restoreSettings(): Promise<void> {

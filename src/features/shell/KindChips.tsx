@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import { LANDMARK_KINDS, type LandmarkKind } from '@core/models/landmark';
-import { changeSettings, useSettings } from '@state/settings';
+import { LANDMARK_KINDS } from '@core/models/landmark';
+import { toggleKind, useSettings } from '@state/settings';
 import { Glyph } from '@ui/Glyph';
 import { KIND_GLYPHS } from '@ui/KindIcon';
 import { GUTTER, KIND_COLORS, OVERLAY, TOUCH_TARGET } from '@ui/theme';
@@ -13,8 +13,6 @@ import { GUTTER, KIND_COLORS, OVERLAY, TOUCH_TARGET } from '@ui/theme';
 export function KindChips(): ReactElement {
   const { t } = useTranslation();
   const kinds = useSettings((settings) => settings.kinds);
-  const toggle = (kind: LandmarkKind): void =>
-    changeSettings({ kinds: LANDMARK_KINDS.filter((k) => kinds.includes(k) !== (k === kind)) });
   return (
     <ScrollView
       horizontal
@@ -33,7 +31,7 @@ export function KindChips(): ReactElement {
             aria-label={t(`kinds.${kind}.plural`)}
             aria-pressed={isOn}
             accessibilityState={{ selected: isOn }}
-            onPress={() => toggle(kind)}
+            onPress={() => toggleKind(kind)}
             style={({ pressed }) => [styles.chip, !isOn && styles.off, pressed && styles.pressed]}
           >
             <Glyph

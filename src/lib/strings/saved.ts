@@ -4,8 +4,6 @@ export const saved = {
   loading: 'Reading saved places',
   failed: 'Saved places could not be read',
   failedHint: 'Nothing has been changed or deleted.',
-  viewpoints: 'Viewpoints',
-  landmarks: 'Landmarks',
   actions: 'Actions for {{name}}',
   rename: 'Rename',
   edit: 'Edit',

@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { LABEL_CAPS, RADII_KM } from '@core/models/settings';
+import { PageFrame } from '@features/shell/PageFrame';
+import { distanceText } from '@lib/format';
+import { changeSettings, useSettings } from '@state/settings';
+import { ChoiceRow } from '@ui/ChoiceRow';
+import { COLUMN_WIDTH, GUTTER } from '@ui/theme';
+
+import { About } from './About';
+import { KindSwitches } from './KindSwitches';
+import { Section } from './Section';
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const settings = useSettings();
+  return (
+    <PageFrame title={t('screens.settings')}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.column}>
+        <Section title={t('settings.display')}>
+          <ChoiceRow
+            label={t('settings.units')}
+            value={settings.units}
+            choices={(['metric', 'imperial'] as const).map((value) => ({
+              value,
+              label: t(`settings.unitChoices.${value}`),
+            }))}
+            onChange={(units) => changeSettings({ units })}
+          />
+          <ChoiceRow
+            label={t('settings.theme')}
+            value={settings.theme}
+            choices={(['system', 'light', 'dark'] as const).map((value) => ({
+              value,
+              label: t(`settings.themes.${value}`),
+            }))}
+            onChange={(theme) => changeSettings({ theme })}
+          />
+        </Section>
+        <Section title={t('settings.landmarks')}>
+          <ChoiceRow
+            label={t('settings.radius')}
+            value={settings.radiusKm}
+            choices={RADII_KM.map((value) => ({
+              value,
+              label: distanceText(value * 1000, settings.units),
+            }))}
+            onChange={(radiusKm) => changeSettings({ radiusKm })}
+          />
+          <ChoiceRow
+            label={t('settings.density')}
+            value={settings.maxLabels}
+            choices={LABEL_CAPS.map((value) => ({
+              value,
+              label: t('settings.densityChoice', { value }),
+            }))}
+            onChange={(maxLabels) => changeSettings({ maxLabels })}
+          />
+          <KindSwitches />
+        </Section>
+        <About />
+      </ScrollView>
+    </PageFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: {
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    alignSelf: 'center',
+    padding: GUTTER,
+    gap: GUTTER,
+  },
+});
