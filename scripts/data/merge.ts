@@ -95,6 +95,7 @@ function findSame(register: Register, onSpot: Nearest<Place>, account: Place): P
     const known = register.namesake(account, alias, ALIAS_WITHIN_M);
     if (known && sourceOf(known.id) === 'gnis' && !known.standing.population) return known;
   }
+  if (!CURRENT_KINDS.includes(account.kind)) return undefined;
   return onSpot(account, SAME_SPOT_M, ({ kind }) => kind === account.kind);
 }
 

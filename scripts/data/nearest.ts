@@ -9,7 +9,10 @@ export type Nearest<T> = (
   accept: (point: T) => boolean,
 ) => T | undefined;
 
-/** Indexes points, and returns a search for the nearest one that is accepted. */
+/**
+ * Indexes points, and returns a search for the nearest one that is accepted.
+ * A search ends at the first accepted point, however far, so accepting none is slow.
+ */
 export function nearestAmong<T extends LatLon>(points: readonly T[]): Nearest<T> {
   if (points.length === 0) return () => undefined;
   const index = new KDBush(points.length);
