@@ -1,8 +1,21 @@
+import { spawnSync } from 'node:child_process';
+
 import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
 
 const APP_ID = 'org.example.landmarkidentifier';
+
+// Gradle and Xcode bundle through `expo export:embed`; `expo run` may bundle ahead of them.
+const isPhoneRelease =
+  process.env.NODE_ENV === 'production' &&
+  process.argv.some((word) => /^(export:embed|run|run:android|run:ios)$/.test(word));
+
+if (isPhoneRelease) {
+  const check = [require.resolve('tsx/cli'), 'scripts/phone/requireFullPack.ts'];
+  const { status, stderr } = spawnSync(process.execPath, check, { cwd: __dirname });
+  if (status !== 0) throw new Error(String(stderr).trim());
+}
 
 const config: ExpoConfig = {
   name: 'Landmark Identifier',
@@ -13,6 +26,8 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: APP_ID, supportsTablet: true },
   android: {
     package: APP_ID,
+    // Android would otherwise copy saved places to the user's Google account.
+    allowBackup: false,
     // Without it Android 12 and later deliver motion at 5 Hz.
     permissions: ['android.permission.HIGH_SAMPLING_RATE_SENSORS'],
     blockedPermissions: [
@@ -21,6 +36,7 @@ const config: ExpoConfig = {
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.VIBRATE',
     ],
   },
   web: { bundler: 'metro', output: 'single' },

@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
 
 import { fakeCamera, fakeCompass, fakeGps, permissionSwitch } from './devices';
@@ -24,6 +24,7 @@ export const test = base.extend({
   ],
   /** 'starter' or 'full'. */
   packEdition: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern
     async ({}, provide) => {
       const { openPackFolder } = await import('../../scripts/packFolder');
       await provide((await openPackFolder()).info.edition);

@@ -1,10 +1,13 @@
 import { spawnSync } from 'node:child_process';
 
+import { ensurePack } from '../data/ensurePack';
+
 /** Bundles the app for the browser into `folder`, with no network and no telemetry. */
 export async function exportSite(
   folder: string,
   settings: Record<string, string> = {},
 ): Promise<void> {
+  await ensurePack();
   const expo = ['--require', require.resolve('./noLanProbe.cjs'), require.resolve('expo/bin/cli')];
   const { status } = spawnSync(
     process.execPath,

@@ -1,3 +1,4 @@
+import { ensurePack } from '../data/ensurePack';
 import { exportSite } from './exportSite';
 import { serveSite } from './serveSite';
 import { TEST_SITE } from './testSite';
@@ -16,6 +17,7 @@ async function serveOnUsualPort(): Promise<string> {
 }
 
 const COMMANDS: Record<string, () => Promise<unknown>> = {
+  pack: () => ensurePack(),
   build: () => exportSite(SITE_FOLDER),
   start: async () => {
     await exportSite(SITE_FOLDER);
