@@ -1,47 +1,112 @@
-import { quat } from 'gl-matrix';
 import { create } from 'zustand';
 
-import { addHeading, noRotation, poseOf } from '@core/attitude/rotation';
-import { RAD_PER_DEG, wrap180 } from '@core/geo/angles';
+import { Viewfinder } from '@core/attitude/viewfinder';
 import { modelFieldAt } from '@core/geo/magneticField';
+import { greatCircleM } from '@core/geo/sphere';
+import type { ActiveViewpoint } from '@core/models/position';
 import { askForSensors, probeSensors, watchSensors } from '@data/sensors/device';
-import type { SensorAccess } from '@data/sensors/types';
+import type { ReadingListener, SensorAccess } from '@data/sensors/types';
 
-import { publishPose, usePose } from './pose';
+import { publishPose } from './pose';
 import { useViewpoint } from './viewpoint';
+
+type AlignmentSource = 'manual' | 'left' | 'right';
 
 interface CompassState {
   status: 'checking' | SensorAccess;
   needsCalibration: boolean;
+  /** The compass's likely error in whole degrees; null when there is nothing to judge it by. */
   accuracyDeg: number | null;
-  alignment: null | { source: 'manual' | 'left' | 'right' };
+  /** The system gives no attitude, so the pose comes from raw sensors and is less steady. */
+  isFallback: boolean;
+  alignment: null | { source: AlignmentSource };
 }
+
+const FRAME_MS = 16;
+/** Readings that come every frame move the pose themselves, so the first wait is longer. */
+const SILENCE_MS = 34;
+/** Declination changes by about 0.01° over this distance. */
+const SAME_FIELD_M = 1000;
+const NO_VERDICT = { needsCalibration: false, accuracyDeg: null, isFallback: false };
 
 export const useCompass = create<CompassState>(() => ({
   status: 'checking',
-  needsCalibration: false,
-  accuracyDeg: null,
+  ...NO_VERDICT,
   alignment: null,
 }));
 
-let holders = 0;
-let stopSensors: (() => void) | undefined;
-let screenToMagnetic: quat | null = null;
-let offset = { headingDeg: 0, pitchDeg: 0 };
+const viewfinder = new Viewfinder();
+const holders = new Set<object>();
+let stopListening: (() => void) | undefined;
+let easeTimer: ReturnType<typeof setTimeout> | undefined;
+let fieldPlace: ActiveViewpoint | undefined;
 
-function publish(): void {
-  if (!screenToMagnetic) return publishPose(null);
-  const { declinationDeg } = modelFieldAt(useViewpoint.getState().active, 0, new Date());
-  const turnDeg = declinationDeg + offset.headingDeg;
-  const pose = poseOf(addHeading(noRotation(), screenToMagnetic, turnDeg));
-  publishPose({ ...pose, pitchDeg: pose.pitchDeg + offset.pitchDeg });
+function publish(isFallback = useCompass.getState().isFallback): void {
+  const pose = viewfinder.pose();
+  if (!pose) return;
+  publishPose(pose);
+  const { needsCalibration } = viewfinder;
+  const { errorDeg } = viewfinder.tracker.accuracy;
+  const accuracyDeg = errorDeg === null ? null : Math.round(errorDeg);
+  const before = useCompass.getState();
+  if (
+    before.status !== 'present' ||
+    before.needsCalibration !== needsCalibration ||
+    before.accuracyDeg !== accuracyDeg ||
+    before.isFallback !== isFallback
+  ) {
+    useCompass.setState({ status: 'present', needsCalibration, accuracyDeg, isFallback });
+  }
 }
 
-/** Settles `status` without a prompt. */
+function easeLater(waitMs: number): void {
+  clearTimeout(easeTimer);
+  if (viewfinder.tracker.isSettled) return;
+  const fromMs = Date.now();
+  easeTimer = setTimeout(() => {
+    viewfinder.tracker.ease(Math.max(waitMs, Date.now() - fromMs) / 1000);
+    easeLater(FRAME_MS);
+    publish();
+  }, waitMs);
+}
+
+const onReading: ReadingListener = (reading, isFallback = false) => {
+  viewfinder.push(reading);
+  easeLater(SILENCE_MS);
+  publish(isFallback);
+};
+
+function followViewpoint(): void {
+  const { active, trackDeg } = useViewpoint.getState();
+  if (fieldPlace?.mode !== active.mode || greatCircleM(fieldPlace, active) > SAME_FIELD_M) {
+    fieldPlace = active;
+    const field = modelFieldAt(active, active.altitudeM, new Date());
+    viewfinder.declinationDeg = field.declinationDeg;
+    // A manual viewpoint may be a continent away from the phone, whose field is then no fault.
+    viewfinder.tracker.expectField(active.mode === 'gps' ? field : null);
+  }
+  if (trackDeg !== null) viewfinder.followTrack(trackDeg);
+  publish();
+}
+
+function listen(): void {
+  stopListening?.();
+  followViewpoint();
+  const stopViewpoint = useViewpoint.subscribe(followViewpoint);
+  const stopSensors = watchSensors(onReading);
+  stopListening = () => {
+    stopSensors();
+    stopViewpoint();
+    stopListening = undefined;
+  };
+}
+
+/** Settles `status` without a prompt. A late first reading still makes it 'present'. */
 export function probeCompass(): Promise<void> {
+  if (useCompass.getState().status !== 'checking') return Promise.resolve();
   return new Promise((settle) =>
     probeSensors((status) => {
-      useCompass.setState({ status });
+      if (useCompass.getState().status !== 'present') useCompass.setState({ status });
       settle();
     }),
   );
@@ -49,50 +114,57 @@ export function probeCompass(): Promise<void> {
 
 /** Call from a tap: Safari asks the user. */
 export async function allowCompass(): Promise<void> {
-  useCompass.setState({ status: await askForSensors() });
+  const status = await askForSensors();
+  useCompass.setState({ status });
+  // Safari sends nothing to listeners that were added before it had permission.
+  if (status === 'present' && holders.size > 0) listen();
 }
 
-/** Publishes poses until the returned function is called. */
+/** Runs the sensors and publishes poses, until every holder has called the returned function. */
 export function holdCompass(): () => void {
-  if (holders++ === 0) {
-    stopSensors = watchSensors(({ deviceToWorld, screenTurnDeg }) => {
-      screenToMagnetic = quat.rotateZ(noRotation(), deviceToWorld, -screenTurnDeg * RAD_PER_DEG);
-      publish();
-    });
-  }
+  const holder = {};
+  holders.add(holder);
+  if (holders.size === 1) listen();
   return () => {
-    if (--holders > 0) return;
-    stopSensors?.();
-    screenToMagnetic = null;
-    publish();
+    if (!holders.delete(holder) || holders.size > 0) return;
+    stopListening?.();
+    clearTimeout(easeTimer);
+    viewfinder.tracker.suspend();
+    useCompass.setState(NO_VERDICT);
+    publishPose(null);
   };
+}
+
+function showAlignment(source: AlignmentSource | null): void {
+  if ((useCompass.getState().alignment?.source ?? null) !== source) {
+    useCompass.setState({ alignment: source && { source } });
+  }
+  publish();
+}
+
+/** Fine-tuning a window's alignment leaves it following the vehicle. */
+function showCorrection(): void {
+  showAlignment(useCompass.getState().alignment?.source ?? 'manual');
 }
 
 /** Adds to the shown heading and pitch. */
 export function nudgeAlignment(headingDeg: number, pitchDeg: number): void {
-  offset = { headingDeg: offset.headingDeg + headingDeg, pitchDeg: offset.pitchDeg + pitchDeg };
-  useCompass.setState({ alignment: { source: 'manual' } });
-  publish();
+  viewfinder.nudge(headingDeg, pitchDeg);
+  showCorrection();
 }
 
-/** Says what the camera really points at now. */
+/** Says what the camera really points at now. Does nothing while there is no pose. */
 export function alignCentreTo(headingDeg: number, pitchDeg?: number): void {
-  const { pose } = usePose.getState();
-  if (!pose) return;
-  const raiseDeg = (pitchDeg ?? pose.pitchDeg) - pose.pitchDeg;
-  nudgeAlignment(wrap180(headingDeg - pose.headingDeg), raiseDeg);
+  if (viewfinder.alignTo(headingDeg, pitchDeg)) showCorrection();
 }
 
-/** Says that the camera points straight out of a side window. Needs a GPS track. */
+/** Says that the camera points straight out of a side window. Does nothing without a GPS track. */
 export function alignToWindow(side: 'left' | 'right'): void {
   const { trackDeg } = useViewpoint.getState();
-  if (trackDeg === null) return;
-  alignCentreTo(trackDeg + (side === 'left' ? -90 : 90));
-  useCompass.setState({ alignment: { source: side } });
+  if (trackDeg !== null && viewfinder.alignToWindow(side, trackDeg)) showAlignment(side);
 }
 
 export function resetAlignment(): void {
-  offset = { headingDeg: 0, pitchDeg: 0 };
-  useCompass.setState({ alignment: null });
-  publish();
+  viewfinder.resetAlignment();
+  showAlignment(null);
 }

@@ -12,6 +12,17 @@ export interface Reading {
   fieldMicroT?: ReadonlyVec3;
   /** The system's own doubt about north, where it gives one in degrees. */
   systemErrorDeg?: number;
-  /** How far the device is turned anticlockwise from its natural way up when the interface is upright. */
+  /** How far the device is turned anticlockwise from natural when its interface reads upright. */
   screenTurnDeg: number;
+}
+
+/** The error to report for a compass that the system calls uncalibrated. */
+export const UNCALIBRATED_DEG = 60;
+
+type Part = number | null | undefined;
+
+/** Undefined unless all three are numbers: sensors send nulls, which arithmetic would read as 0. */
+export function vectorOf(x: Part, y: Part, z: Part, scale = 1): ReadonlyVec3 | undefined {
+  if (!Number.isFinite(x) || !Number.isFinite(y) || !Number.isFinite(z)) return undefined;
+  return [x! * scale, y! * scale, z! * scale];
 }

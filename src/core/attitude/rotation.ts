@@ -1,4 +1,4 @@
-import { quat, type ReadonlyQuat } from 'gl-matrix';
+import { quat, vec3, type ReadonlyQuat, type ReadonlyVec3 } from 'gl-matrix';
 
 import { DEG_PER_RAD, RAD_PER_DEG, clamp, wrap180, wrap360 } from '@core/geo/angles';
 import type { Pose } from '@core/models/pose';
@@ -18,11 +18,31 @@ export function rotationOfAngles(alphaRad: number, betaRad: number, gammaRad: nu
   return quat.rotateY(out, quat.rotateX(out, quat.rotateZ(out, out, alphaRad), betaRad), gammaRad);
 }
 
+/** From the ways that up and the magnetic field point in the device. Null if they fix no north. */
+export function rotationOfVectors(up: ReadonlyVec3, field: ReadonlyVec3): quat | null {
+  const east = vec3.cross([0, 0, 0], field, up);
+  if (!(vec3.length(east) > 0.01 * vec3.length(field) * vec3.length(up))) return null;
+  vec3.normalize(east, east);
+  const top = vec3.normalize([0, 0, 0], up);
+  const north = vec3.cross([0, 0, 0], top, east);
+  const worldToDevice = quat.fromMat3(noRotation(), [...east, ...north, ...top]);
+  return quat.conjugate(worldToDevice, worldToDevice);
+}
+
+/**
+ * The clockwise turn about the vertical that is left when the tilt is taken out: the top edge's
+ * bearing for a flat phone, and the camera's for an upright one. Face down it is undefined.
+ */
+export function twistDeg(toWorld: ReadonlyQuat): number {
+  return wrap180(-2 * Math.atan2(toWorld[2], toWorld[3]) * DEG_PER_RAD);
+}
+
+const aboutUp = noRotation();
+
 /** Turns about the world's vertical, so that every heading grows by `deg`. */
 export function addHeading(out: quat, toWorld: ReadonlyQuat, deg: number): quat {
-  const sin = Math.sin((-deg * RAD_PER_DEG) / 2);
-  const cos = Math.cos((-deg * RAD_PER_DEG) / 2);
-  return quat.multiply(out, [0, 0, sin, cos], toWorld);
+  const halfRad = (-deg * RAD_PER_DEG) / 2;
+  return quat.multiply(out, quat.set(aboutUp, 0, 0, Math.sin(halfRad), Math.cos(halfRad)), toWorld);
 }
 
 /** The angles of a rotation from the screen to east, north, up. Straight down, the roll is 0. */
@@ -38,7 +58,10 @@ export function poseOf(screenToWorld: ReadonlyQuat): Pose {
   const halfGapDeg = fromDown < 1e-9 ? halfSumDeg : -Math.atan2(y, x) * DEG_PER_RAD;
   const headingDeg = wrap360(halfSumDeg + halfGapDeg);
   const pitchDeg = 2 * Math.atan2(fromDown, fromUp) * DEG_PER_RAD - 90;
-  const rollDeg = wrap180(halfSumDeg - halfGapDeg);
+  return poseOfAngles(headingDeg, pitchDeg, wrap180(halfSumDeg - halfGapDeg));
+}
+
+export function poseOfAngles(headingDeg: number, pitchDeg: number, rollDeg: number): Pose {
   return { headingDeg, pitchDeg, rollDeg, facingDeg: facingOf(headingDeg, pitchDeg, rollDeg) };
 }
 
