@@ -25,6 +25,7 @@ function lose(reason: 'denied' | 'unavailable'): void {
 export function startGps(): () => void {
   let stopWatch: (() => void) | undefined;
   let silenceTimer: ReturnType<typeof setTimeout> | undefined;
+  let attempt = 0;
   let isAwake = AppState.currentState !== 'background';
 
   function expectFixWithin(seconds: number): void {
@@ -49,41 +50,43 @@ export function startGps(): () => void {
   }
 
   function stop(): void {
+    attempt++;
     clearTimeout(silenceTimer);
     stopWatch?.();
     stopWatch = undefined;
   }
 
-  async function notePermission(): Promise<void> {
-    const isDenied = await isLocationDenied();
-    if (!useViewpoint.getState().wantsGps) {
-      useViewpoint.setState({ location: isDenied ? 'denied' : 'unasked' });
-    }
+  function seek(mayAskAgain: boolean): void {
+    useViewpoint.setState({ location: 'waiting', trackDeg: null });
+    if (!isAwake) return;
+    expectFixWithin(FIRST_FIX_WAIT_S);
+    stopWatch = watchLocation({ onFix, onLoss }, mayAskAgain);
   }
 
-  function restart(mayAskAgain = false): void {
+  async function restart(mayAskAgain = false): Promise<void> {
     stop();
     const { wantsGps, location } = useViewpoint.getState();
-    if (!wantsGps) return void notePermission();
-    if (location !== 'denied' || mayAskAgain) {
-      useViewpoint.setState({ location: 'waiting', trackDeg: null });
-      if (isAwake) expectFixWithin(FIRST_FIX_WAIT_S);
-    }
-    if (isAwake) stopWatch = watchLocation({ onFix, onLoss }, mayAskAgain);
+    if (wantsGps && (mayAskAgain || location !== 'denied')) return seek(mayAskAgain);
+
+    const thisAttempt = attempt;
+    const isDenied = await isLocationDenied();
+    if (attempt !== thisAttempt) return;
+    if (wantsGps && !isDenied) seek(false);
+    else useViewpoint.setState({ location: isDenied ? 'denied' : 'unasked' });
   }
 
   const stopFollowingChoice = useViewpoint.subscribe((now, before) => {
-    if (now.gpsRequests !== before.gpsRequests) restart(true);
-    else if (now.wantsGps !== before.wantsGps) restart();
+    if (now.gpsRequests !== before.gpsRequests) void restart(true);
+    else if (now.wantsGps !== before.wantsGps) void restart();
   });
-  const stopFollowingPermission = onLocationPermissionChange(() => restart());
+  const stopFollowingPermission = onLocationPermissionChange(() => void restart());
   const appState = AppState.addEventListener('change', (status) => {
     // iOS is "inactive" under its own permission prompt, which must not stop what asked.
     if (isAwake === (status !== 'background')) return;
     isAwake = !isAwake;
-    restart();
+    void restart();
   });
-  restart();
+  void restart();
 
   return () => {
     stopFollowingChoice();
