@@ -9,7 +9,7 @@ import { REGION_DEG, regionFile, type PackEntry } from './writer';
 
 const CELL_ROWS = 256;
 const OVERVIEW_DEG = 16;
-const OVERVIEW_FILE = 'overview';
+export const OVERVIEW_FILE = 'overview';
 const TABLE_KEY = 'landmarks';
 /** The table's bounds are rounded outwards to this grid. */
 export const BOUND_UNITS_PER_DEG = 128;

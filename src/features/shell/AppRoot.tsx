@@ -1,10 +1,11 @@
 import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useStoredState } from '@features/saved/useStoredState';
 import { ViewpointLinks } from '@features/viewpoint/ViewpointLinks';
+import { startScene } from '@state/scene';
 import { FONT_ASSETS } from '@ui/fonts';
 
 import { AppProviders } from './AppProviders';
@@ -13,6 +14,7 @@ export function AppRoot(): ReactElement {
   const [fontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const animation = useReducedMotion() ? 'none' : 'default';
   const isRestored = useStoredState();
+  useEffect(() => (isRestored ? startScene() : undefined), [isRestored]);
   const isReady = isRestored && (fontsLoaded || fontError !== null);
   return (
     <>
