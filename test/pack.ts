@@ -1,7 +1,9 @@
 import { LANDMARK_KINDS, type Landmark } from '@core/models/landmark';
+import { coverageEntry } from '@core/pack/coverage';
 import { landmarkEntries } from '@core/pack/landmarkCells';
 import { PackError } from '@core/pack/packError';
 import { openPack, type Pack } from '@core/pack/reader';
+import { terrainEntry } from '@core/pack/terrainCells';
 import { writePack, type PackAbout, type PackEntry } from '@core/pack/writer';
 
 /** A landmark with every field filled in; give only what the test is about. */
@@ -34,10 +36,46 @@ export function packOf(entries: PackEntry[]): Promise<Pack> {
 
 interface Contents {
   landmarks?: Landmark[];
+  /** The ground. Without it, all is at sea level. */
+  heightAtM?: (lat: number, lon: number) => number;
+  /** Whole degrees to sample it over: west, south, east, north. Around Denver unless given. */
+  box?: [number, number, number, number];
+  postsPerDeg?: number;
   entries?: PackEntry[];
 }
 
-/** An in-memory pack of landmarks, and any further entries. */
-export function testPack({ landmarks = [], entries = [] }: Contents): Promise<Pack> {
-  return openPackFiles(packFiles([...landmarkEntries(landmarks), ...entries], landmarks));
+function terrainOf({ heightAtM, box = [-107, 38, -103, 41], postsPerDeg = 60 }: Contents) {
+  const entries: PackEntry[] = [];
+  const side = postsPerDeg + 1;
+  for (let south = box[1]; heightAtM && south < box[3]; south++) {
+    for (let west = box[0]; west < box[2]; west++) {
+      const postsM = Int16Array.from({ length: side * side }, (_, at) =>
+        Math.round(
+          heightAtM(south + Math.floor(at / side) / postsPerDeg, west + (at % side) / postsPerDeg),
+        ),
+      );
+      entries.push(terrainEntry({ south, west, postsPerDeg, postsM }));
+    }
+  }
+  return entries;
+}
+
+/** A box around the lower 48 states. */
+const COVERED = [
+  [25, -125],
+  [49, -125],
+  [49, -67],
+  [25, -67],
+  [25, -125],
+].map(([lat, lon]) => ({ lat, lon, reachM: 0 }));
+
+export function testPackFiles(contents: Contents): Map<string, Uint8Array> {
+  const { landmarks = [], entries = [] } = contents;
+  const own = [...landmarkEntries(landmarks), ...terrainOf(contents), coverageEntry([COVERED])];
+  return packFiles([...own, ...entries], landmarks);
+}
+
+/** An in-memory pack of landmarks, terrain and any further entries. */
+export function testPack(contents: Contents): Promise<Pack> {
+  return openPackFiles(testPackFiles(contents));
 }

@@ -8,6 +8,8 @@ import type { Pack } from './reader';
 import { REGION_DEG, regionFile, type PackEntry } from './writer';
 
 const CELL_ROWS = 256;
+/** A square with more than this hands its parts to files of their own. */
+const FILE_ROWS = 20_000;
 const OVERVIEW_DEG = 16;
 export const OVERVIEW_FILE = 'overview';
 const TABLE_KEY = 'landmarks';
@@ -37,21 +39,23 @@ interface PlannedCell {
  */
 function planCells(landmarks: readonly Landmark[]): PlannedCell[] {
   const cells: PlannedCell[] = [];
-  function fill(ranked: Landmark[], sizeDeg: number): void {
-    const isOverview = sizeDeg === OVERVIEW_DEG;
-    for (const square of groupBySquare(ranked, sizeDeg)) {
-      const { lat, lon } = square[0]!;
-      const file = isOverview ? OVERVIEW_FILE : `places_${regionFile(lat, lon)}`;
-      cells.push({ file, rows: square.slice(0, CELL_ROWS) });
-      const rest = square.slice(CELL_ROWS);
-      if (isOverview) fill(rest, REGION_DEG);
-      else fill(rest, rest.length <= CELL_ROWS * 2 ? sizeDeg : sizeDeg / 2);
+  function fill(square: Landmark[], sizeDeg: number, file: string): void {
+    const keeps = square.length <= CELL_ROWS * 3 && sizeDeg <= REGION_DEG ? Infinity : CELL_ROWS;
+    const own = square.slice(0, keeps);
+    for (let start = 0; start < own.length; start += CELL_ROWS) {
+      cells.push({ file, rows: own.slice(start, start + CELL_ROWS) });
     }
+    const partDeg = Math.min(REGION_DEG, sizeDeg / 2);
+    groupBySquare(square.slice(keeps), partDeg).forEach((part, index) => {
+      const { lat, lon } = part[0]!;
+      if (partDeg === REGION_DEG) fill(part, partDeg, `places_${regionFile(lat, lon)}`);
+      else fill(part, partDeg, square.length > FILE_ROWS ? `${file}_${index}` : file);
+    });
   }
   const ranked = [...landmarks].sort(
     (a, b) => b.prominence - a.prominence || (a.id < b.id ? -1 : 1),
   );
-  fill(ranked, OVERVIEW_DEG);
+  for (const square of groupBySquare(ranked, OVERVIEW_DEG)) fill(square, OVERVIEW_DEG, OVERVIEW_FILE);
   return cells;
 }
 

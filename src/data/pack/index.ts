@@ -7,6 +7,8 @@ import { bundledPackFiles } from './bundled';
 import { readAsset } from './readAsset';
 
 let opening: Promise<Pack> | undefined;
+/** After a fault, copies that the browser or the phone kept are in doubt. */
+let distrustsCopies = false;
 
 async function readBundledFile(name: string): Promise<Uint8Array> {
   const files = bundledPackFiles();
@@ -14,7 +16,7 @@ async function readBundledFile(name: string): Promise<Uint8Array> {
   if (!files.keys().includes(path)) {
     throw new PackError(files.keys().length > 0 ? 'missing' : 'unbuilt', name);
   }
-  return readAsset(Asset.fromModule(files<number | string>(path)), name);
+  return readAsset(Asset.fromModule(files<number | string>(path)), name, distrustsCopies);
 }
 
 /** The bundled pack, opened once. After a failure the next call tries again. */
@@ -24,4 +26,10 @@ export function loadPack(): Promise<Pack> {
     throw error;
   });
   return opening;
+}
+
+/** Makes the next `loadPack` read every file afresh from the bundle or the server. */
+export function forgetPack(): void {
+  opening = undefined;
+  distrustsCopies = true;
 }
