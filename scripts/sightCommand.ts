@@ -26,7 +26,10 @@ const OPTIONS = {
 /** What `npm run sight` prints. Throws on bad arguments, before the pack is opened. */
 export async function sightCommand(args: string[], openPack: () => Promise<Pack>): Promise<string> {
   // Node's parser would take the value in `--alt -5` or `--at -14.3,-170.7` for an option.
-  const joined = args.join('\0').replace(/(--\w+)\0(?=-[\d.])/g, '$1=').split('\0');
+  const joined = args
+    .join('\0')
+    .replace(/(--\w+)\0(?=-[\d.])/g, '$1=')
+    .split('\0');
   const { values } = parseArgs({ args: joined.filter(Boolean), options: OPTIONS });
   if (values.help) return USAGE;
   const viewpoint = readViewpoint(values);
@@ -42,7 +45,12 @@ function readViewpoint(values: { at?: string; alt: string; ref: string }): Activ
   if (!pair) throw new Error(`--at needs a latitude and a longitude.\n${USAGE}`);
   const altitudeRef = values.ref.toLowerCase();
   if (altitudeRef !== 'agl' && altitudeRef !== 'msl') throw new Error('--ref must be agl or msl.');
-  const { position, faults } = readPosition({ ...pair, altitude: values.alt, unit: 'm', altitudeRef });
+  const { position, faults } = readPosition({
+    ...pair,
+    altitude: values.alt,
+    unit: 'm',
+    altitudeRef,
+  });
   if (position) return { ...position, mode: 'manual' };
   const limit = heightText(MAX_ALTITUDE_M, 'metric');
   const reasons = [
@@ -56,28 +64,43 @@ function readViewpoint(values: { at?: string; alt: string; ref: string }): Activ
 function readRadiusM(text: string): number {
   const radiusM = Number(text.replace(/\s*km$/i, '')) * 1000;
   if (radiusM > 0 && radiusM <= MAX_RADIUS_M) return radiusM;
-  throw new Error(`--radius must be a number of kilometres, above 0 and up to ${MAX_RADIUS_M / 1000}.`);
+  throw new Error(
+    `--radius must be a number of kilometres, above 0 and up to ${MAX_RADIUS_M / 1000}.`,
+  );
 }
 
 function asJson({ sightings }: Survey): string {
   const rows = sightings.map(({ landmark, distanceM, bearingDeg, elevationAngleDeg, visible }) => {
     const { id, name, kind, lat, lon, elevationM } = landmark;
-    return { id, name, kind, lat, lon, elevationM, distanceM, bearingDeg, elevationAngleDeg, visible };
+    return {
+      id,
+      name,
+      kind,
+      lat,
+      lon,
+      elevationM,
+      distanceM,
+      bearingDeg,
+      elevationAngleDeg,
+      visible,
+    };
   });
   return JSON.stringify(rows);
 }
 
 function asTable({ observer, sightings, outsideCoverage }: Survey): string {
   const visible = sightings.filter((sighting) => sighting.visible);
-  const rows = visible.slice(0, TABLE_ROWS).map(({ landmark, ...sighting }) =>
-    [
-      bearingText(sighting.bearingDeg).padStart(8),
-      distanceText(sighting.distanceM, 'metric', 'exact').padStart(9),
-      `${numberText(sighting.elevationAngleDeg, 2)}°`.padStart(8),
-      landmark.kind.padEnd(9),
-      landmark.name,
-    ].join('  '),
-  );
+  const rows = visible
+    .slice(0, TABLE_ROWS)
+    .map(({ landmark, ...sighting }) =>
+      [
+        bearingText(sighting.bearingDeg).padStart(8),
+        distanceText(sighting.distanceM, 'metric', 'exact').padStart(9),
+        `${numberText(sighting.elevationAngleDeg, 2)}°`.padStart(8),
+        landmark.kind.padEnd(9),
+        landmark.name,
+      ].join('  '),
+    );
   const more = visible.length > rows.length ? ` These rank best; --json lists them all.` : '';
   return [
     `From ${latLonText(observer)}, ${heightText(observer.altitudeMslM, 'metric')} above sea level`,

@@ -3,6 +3,7 @@ import { landmarkEntries } from '@core/pack/landmarkCells';
 import { writePack } from '@core/pack/writer';
 
 import { savePackFolder } from '../packFolder';
+import { nationCoverage } from './coverage';
 import { toLandmark } from './landmarks';
 import { mergePlaces } from './merge';
 import type { Log } from './place';
@@ -31,7 +32,7 @@ export async function buildPack(from: string | null, outFolder: string, log: Log
   const statesLackingCurrent = Object.keys(STATE_NAMES)
     .filter((state) => !sources.covered.has(state))
     .sort();
-  const entries = [...landmarkEntries(landmarks), ...terrain.entries];
+  const entries = [...landmarkEntries(landmarks), ...terrain.entries, nationCoverage()];
   const counts = countByKind(landmarks);
   const files = writePack(entries, { edition, counts, statesLackingCurrent });
   await savePackFolder(files, outFolder);

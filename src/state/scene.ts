@@ -57,7 +57,8 @@ function sceneSurveyor(): Surveyor {
     onSurvey({ sightings, isComplete, ...rest }) {
       ofAllKinds = sightings;
       // A refresh as GPS moves along leaves a complete scene complete.
-      const status = isComplete || useScene.getState().status === 'complete' ? 'complete' : 'partial';
+      const status =
+        isComplete || useScene.getState().status === 'complete' ? 'complete' : 'partial';
       useScene.setState({ ...rest, status, failure: null, sightings: ofChosenKinds() });
     },
     onFailure: ({ message }) => useScene.setState({ status: 'failed', failure: message }),
@@ -84,7 +85,10 @@ export function startScene(): () => void {
 
 export function retryScene(): void {
   forgetPack();
-  useScene.setState(({ observer }) => ({ status: observer ? 'partial' : 'loading', failure: null }));
+  useScene.setState(({ observer }) => ({
+    status: observer ? 'partial' : 'loading',
+    failure: null,
+  }));
   surveyor?.retry();
 }
 

@@ -14,7 +14,7 @@ export function* mergeRanked(lists: readonly (readonly Sighting[])[]): Job<reado
   const first = yield* mergeRanked(lists.slice(0, half));
   const second = yield* mergeRanked(lists.slice(half));
   const merged: Sighting[] = [];
-  for (let taken = 0; merged.length < first.length + second.length; ) {
+  for (let taken = 0; merged.length < first.length + second.length;) {
     taken = mergeStep(first, second, taken, merged);
     yield;
   }

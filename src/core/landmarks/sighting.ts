@@ -26,7 +26,10 @@ export function* takeVantage(
   viewpoint: ActiveViewpoint,
   radiusM: number,
 ): Job<Vantage> {
-  const { observer, relief } = placeObserver(yield* loadRelief(pack, viewpoint, radiusM), viewpoint);
+  const { observer, relief } = placeObserver(
+    yield* loadRelief(pack, viewpoint, radiusM),
+    viewpoint,
+  );
   return { observer, relief, sightLines: yield* sightLinesFrom(relief, observer, radiusM) };
 }
 

@@ -141,7 +141,9 @@ function mayFinish(begun: Target, latest: Target): boolean {
 function isSamePlace(a: ActiveViewpoint, b: ActiveViewpoint): boolean {
   if (a.mode !== b.mode || a.altitudeRef !== b.altitudeRef) return false;
   if (a.mode === 'manual') return separationM(a, b) === 0;
-  return greatCircleM(a, b) <= JITTER_M.across && Math.abs(a.altitudeM - b.altitudeM) <= JITTER_M.up;
+  return (
+    greatCircleM(a, b) <= JITTER_M.across && Math.abs(a.altitudeM - b.altitudeM) <= JITTER_M.up
+  );
 }
 
 function separationM(a: ActiveViewpoint, b: ActiveViewpoint): number {

@@ -55,7 +55,8 @@ function planCells(landmarks: readonly Landmark[]): PlannedCell[] {
   const ranked = [...landmarks].sort(
     (a, b) => b.prominence - a.prominence || (a.id < b.id ? -1 : 1),
   );
-  for (const square of groupBySquare(ranked, OVERVIEW_DEG)) fill(square, OVERVIEW_DEG, OVERVIEW_FILE);
+  for (const square of groupBySquare(ranked, OVERVIEW_DEG))
+    fill(square, OVERVIEW_DEG, OVERVIEW_FILE);
   return cells;
 }
 
