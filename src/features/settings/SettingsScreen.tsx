@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { LABEL_CAPS, RADII_KM } from '@core/models/settings';
+import { AreaManager } from '@features/areas/AreaManager';
+import { OfflineStatus } from '@features/offline/OfflineStatus';
 import { PageFrame } from '@features/shell/PageFrame';
 import { distanceText } from '@lib/format';
 import { changeSettings, useSettings } from '@state/settings';
@@ -19,6 +21,7 @@ export function SettingsScreen(): ReactElement {
   return (
     <PageFrame title={t('screens.settings')}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.column}>
+        <OfflineStatus />
         <Section title={t('settings.display')}>
           <ChoiceRow
             label={t('settings.units')}
@@ -59,6 +62,9 @@ export function SettingsScreen(): ReactElement {
             onChange={(maxLabels) => changeSettings({ maxLabels })}
           />
           <KindSwitches />
+        </Section>
+        <Section title={t('areas.title')}>
+          <AreaManager />
         </Section>
         <About />
       </ScrollView>
