@@ -2,7 +2,7 @@ import FORMAT_1 from '@test/fixtures/storage-format-1.json';
 
 let mockLocale;
 jest.mock('expo-localization', () => ({ getLocales: () => [mockLocale] }));
-jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+jest.mock('expo-crypto', () => ({ randomUUID: () => jest.requireActual('node:crypto').randomUUID() }));
 
 const CAMP = { lat: 40.4, lon: -105.5, altitudeM: 30, altitudeRef: 'agl' };
 const PIKES_KEY = 'landmarks/saved/landmark/gnis:204770';
@@ -22,14 +22,14 @@ const settled = () => new Promise((resolve) => setTimeout(resolve));
 /** A fresh run of the app over the same disk. Two at once are two browser tabs. */
 function launch() {
   jest.resetModules();
-  const storage = require('@react-native-async-storage/async-storage');
+  const storage = jest.requireMock('@react-native-async-storage/async-storage');
   storage.__INTERNAL_MOCK_STORAGE__ = disk;
   const app = {
     storage,
-    ...require('./saved'),
-    ...require('./settings'),
-    ...require('./viewpoint'),
-    ...require('./toast'),
+    ...jest.requireActual('./saved'),
+    ...jest.requireActual('./settings'),
+    ...jest.requireActual('./viewpoint'),
+    ...jest.requireActual('./toast'),
     restore: () => Promise.all([app.restoreSettings(), app.restoreViewpoint(), app.restoreSaved()]),
     entries: () => app.useSaved.getState().entries,
     names: () => app.entries().map((entry) => entry.name),
