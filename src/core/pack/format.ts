@@ -10,6 +10,8 @@ const FORMAT_VERSION = 1;
 /** "LMPK" */
 const MAGIC = 0x4b504d4c;
 const HEADER_BYTES = 24;
+/** The start of an error or sign-in page, read as Latin-1. */
+const MARKUP = /^(\xEF\xBB\xBF)?\s*</;
 
 export const MANIFEST_FILE = 'manifest.bin';
 
@@ -82,9 +84,7 @@ export function encodeFile({ packId, table, body }: PackFile): Uint8Array {
 /** Checks all but the body, whose entries are checked as they are read. */
 export function decodeFile(name: string, loaded: Uint8Array): PackFile {
   const bytes = loaded.byteOffset % 8 === 0 ? loaded : new Uint8Array(loaded);
-  if (strFromU8(bytes.subarray(0, 64)).trimStart().startsWith('<')) {
-    throw new PackError('webPage', name);
-  }
+  if (MARKUP.test(strFromU8(bytes.subarray(0, 64), true))) throw new PackError('webPage', name);
   if (bytes.length < HEADER_BYTES) throw new PackError('truncated', name);
   const header = new Uint32Array(bytes.buffer, bytes.byteOffset, HEADER_BYTES / 4);
   const [magic, version = 0, packId = 0, tableBytes = 0, bodyBytes = 0, checksum] = header;
