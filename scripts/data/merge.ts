@@ -1,4 +1,5 @@
-import { greatCircleM } from '@core/geo/sphere';
+import { RAD_PER_DEG } from '@core/geo/angles';
+import { EARTH_RADIUS_M, greatCircleM } from '@core/geo/sphere';
 import type { LandmarkKind } from '@core/models/landmark';
 
 import { isGone, isLandmarkStructure, isSlur, nameKey } from './names';
@@ -17,28 +18,41 @@ export interface PlaceSources {
   airports: Place[];
 }
 
-/** How far apart two sources may put one place. A national park has no obvious middle. */
+/** How far apart two sources may put one place. */
 const SAME_NAME_WITHIN_M: Readonly<Record<LandmarkKind, number>> = {
   peak: 2_000,
   lake: 10_000,
   city: 12_000,
   airport: 0,
-  park: 80_000,
+  park: 3_000,
   structure: 3_000,
 };
-const ALIAS_WITHIN_M = 3_000;
+/** National parks and large cities have no obvious middle, and no namesakes next door. */
+const NATIONAL_PARK_WITHIN_M = 150_000;
+const LARGE_CITY = { population: 50_000, withinM: 30_000 };
+const ALIAS_WITHIN_M = 8_000;
+/** GNIS lists a few hundred features twice, under two ids. */
+const LISTED_TWICE_WITHIN_M = 500;
 /** Sources that copied GNIS still have its position after it changed the name. */
 const SAME_SPOT_M = 100;
 /** GNIS read its heights off a grid, and can miss a sharp summit: Diamond Head by 125 m. */
 const MISSED_SUMMIT_M = 50;
 /** GNIS has no parks or structures any more, so their absence from a current file says nothing. */
 const CURRENT_KINDS: readonly LandmarkKind[] = ['peak', 'lake', 'city'];
-/** Ids from GNIS itself, best first. Two different ones from the same edition are two features. */
+/** Ids from GNIS itself, best first.  */
 const GNIS_SOURCES = ['gnis', 'gnis2021'];
+
+const M_PER_DEG = EARTH_RADIUS_M * RAD_PER_DEG;
 
 function idPrecedence(id: string): number {
   const index = GNIS_SOURCES.indexOf(sourceOf(id));
   return index < 0 ? GNIS_SOURCES.length : index;
+}
+
+function sameNameWithinM({ kind, name, standing }: Place): number {
+  if (kind === 'park' && /\bNational\b/.test(name)) return NATIONAL_PARK_WITHIN_M;
+  if ((standing.population ?? 0) > LARGE_CITY.population) return LARGE_CITY.withinM;
+  return SAME_NAME_WITHIN_M[kind];
 }
 
 /** The places so far. The first account of a place gives its name and position. */
@@ -76,10 +90,13 @@ class Register {
     const source = sourceOf(account.id);
     let nearest: Place | undefined;
     for (const place of this.byName.get(`${account.kind} ${nameKey(name)}`) ?? []) {
-      if (GNIS_SOURCES.includes(source) && sourceOf(place.id) === source) continue;
+      if (Math.abs(place.lat - account.lat) * M_PER_DEG > withinM) continue;
       // Kansas City and Texarkana are each two towns.
       if (account.kind === 'city' && place.state !== account.state) continue;
       const distanceM = greatCircleM(place, account);
+      // Two ids from one edition of GNIS are two features, unless they all but coincide.
+      const sameEdition = GNIS_SOURCES.includes(source) && sourceOf(place.id) === source;
+      if (sameEdition && distanceM > LISTED_TWICE_WITHIN_M) continue;
       if (distanceM <= withinM) [nearest, withinM] = [place, distanceM];
     }
     return nearest;
@@ -89,11 +106,11 @@ class Register {
 function findSame(register: Register, onSpot: Nearest<Place>, account: Place): Place | undefined {
   const same =
     register.withId(account.id) ??
-    register.namesake(account, account.name, SAME_NAME_WITHIN_M[account.kind]);
+    register.namesake(account, account.name, sameNameWithinM(account));
   if (same || sourceOf(account.id) === 'gnis') return same;
   for (const alias of account.aliases ?? []) {
     const known = register.namesake(account, alias, ALIAS_WITHIN_M);
-    if (known && sourceOf(known.id) === 'gnis' && !known.standing.population) return known;
+    if (known && sourceOf(known.id) === 'gnis') return known;
   }
   if (!CURRENT_KINDS.includes(account.kind)) return undefined;
   return onSpot(account, SAME_SPOT_M, ({ kind }) => kind === account.kind);
@@ -108,7 +125,13 @@ function isWorthKeeping({ name, kind, heightM, standing }: Place): boolean {
 export function mergePlaces(sources: PlaceSources): Place[] {
   const register = new Register();
   const features = new Map(sources.current.map((feature) => [feature.id, feature]));
-  for (const feature of features.values()) if (feature.kind) register.add(feature as Place);
+  for (const feature of features.values()) {
+    if (!feature.kind) continue;
+    const place = feature as Place;
+    const twin = register.namesake(place, place.name, LISTED_TWICE_WITHIN_M);
+    if (twin) register.absorb(twin, place);
+    else register.add(place);
+  }
   const onSpot = nearestAmong([...register.places]);
 
   const enter = (account: Place, mayBeNew: boolean): void => {

@@ -16,10 +16,19 @@ export function tidyName(name: string): string {
     .replace(/ \((not official|balance)\)$/i, '');
 }
 
+/** Undoes the machine-made capitals and word order of agency tables: "Mcnary Lock And Dam (Or)". */
+export function tidyAgencyName(name: string): string {
+  return tidyName(name)
+    .replace(/ \([A-Z][a-z]\)/, '')
+    .replace(/^(.+), Lake Dam$/, 'Lake $1 Dam')
+    .replace(/(?<= )(And|Of|The)(?= )/g, (word) => word.toLowerCase())
+    .replace(/\bMc ?([a-z])/gi, (_, initial: string) => `Mc${initial.toUpperCase()}`);
+}
+
 /** Equal for spellings of one name: "St. Mary's Peak" and "Saint Marys Peak". */
 export function nameKey(name: string): string {
   return name
-    .normalize('NFD')
+    .normalize('NFKD')
     .toLowerCase()
     .replace(/[a-z]+|&/g, (word) => (Object.hasOwn(SPELLED_OUT, word) ? SPELLED_OUT[word]! : word))
     .replace(/^the | and preserve$|[^a-z\d]/g, '');
@@ -42,7 +51,7 @@ const LANDMARK_STRUCTURE =
 const UTILITY =
   /^[KW][A-Z]{2,3}\b|\b(radio|police|ambulance|department|fire (station|district|company)|apartments|condominiums?)\b/i;
 const WASTE_DAM =
-  /^\d|\b(tailings?|tsf|mtis|slurry|refuse|disposal|impoundment|ash|gypsum|waste|sludge|settling|sediment|evaporation|leach|pond|dikes?|saddle|aux|auxiliary|cooling|starter)\b/i;
+  /^\d|\b(tail(ing)?s?|levee|rdf|site|tsf|mtis|slurry|refuse|disposal|impoundment|ash|gypsum|waste|sludge|settling|sediment|evaporation|leach|pond|dikes?|saddle|aux|auxiliary|cooling|starter)\b/i;
 
 /** Fire stations, radio masts, farm dams and mine waste are structures, but nobody asks for them. */
 export function isLandmarkStructure(name: string, heightM: number | null): boolean {

@@ -10,6 +10,8 @@ export interface Standing {
   recognised: number;
   /** 1 where a USGS map sheet nearby is named after the place. */
   namesMapSheet: number;
+  /** 1 for a site of the National Park Service. */
+  parkService: number;
   /** 0 private strip, 1 open to all or military, 2 medium airport, 3 large. */
   airportClass: number;
   runwayM: number;

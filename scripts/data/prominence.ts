@@ -56,7 +56,7 @@ function peakScore(peak: Place, summitM: number, aboveM: number, isolationM: num
     10 * doublings(isolationM, 1_000) * mountainous +
     summitM / 200 +
     8 * (peak.standing.namesMapSheet ?? 0) +
-    PEAK_FAME[Math.round(peak.standing.fame ?? 0)]!
+    PEAK_FAME[peak.standing.fame ?? 0]!
   );
 }
 
@@ -76,11 +76,11 @@ function lakeScore({ name, standing }: Place): number {
   return /pond|slough|hole\b/i.test(name) ? 25 : 40;
 }
 
-function parkScore({ name }: Place): number {
-  if (/National Park\b/.test(name)) return 175;
+function parkScore({ name, standing }: Place): number {
+  if (standing.parkService && /National Park\b(?! for)/.test(name)) return 175;
   // These stretch for hundreds of kilometres, so one point on the horizon says little.
   if (/\b(Trail|Parkway|Heritage|Corridor|Route)\b/.test(name)) return 40;
-  if (/National (Monument|Seashore|Lakeshore|Recreation Area|Preserve)/.test(name)) return 115;
+  if (/National (Park|Monument|Seashore|Lakeshore|Recreation Area|Preserve)/.test(name)) return 115;
   return /\b(National|State)\b/.test(name) ? 75 : 30;
 }
 
@@ -108,7 +108,7 @@ export function prominences(places: readonly Place[], heightAtM: HeightAtM): num
     structure: ({ heightM }) => 40 + 25 * doublings(heightM ?? 0, 40),
   };
   return places.map((place) => {
-    const fame = place.kind === 'peak' ? 0 : Math.round(place.standing.fame ?? 0);
+    const fame = place.kind === 'peak' ? 0 : (place.standing.fame ?? 0);
     // Among equally famous structures, the taller leads.
     const least = fame && LEAST_BY_FAME[fame]! + (place.heightM ?? 0) / 25;
     return Math.round(clamp(Math.max(least, score[place.kind](place)), 0, 255));

@@ -1,3 +1,5 @@
+import { tidyAgencyName } from '../names';
+
 const SPELLED_OUT: Readonly<Record<string, string>> = {
   AAF: 'Army Airfield',
   AFB: 'Air Force Base',
@@ -10,7 +12,7 @@ const SPELLED_OUT: Readonly<Record<string, string>> = {
   FLD: 'Field',
   FT: 'Fort',
   INTL: 'International',
-  JB: 'Joint Base',
+
   JRB: 'Joint Reserve Base',
   LDG: 'Landing',
   LNDG: 'Landing',
@@ -23,6 +25,7 @@ const SPELLED_OUT: Readonly<Record<string, string>> = {
   MUNI: 'Municipal',
   NAF: 'Naval Air Facility',
   NAS: 'Naval Air Station',
+  NAWS: 'Naval Air Weapons Station',
   NOLF: 'Naval Outlying Field',
   NR: 'No.',
   NS: 'Naval Station',
@@ -36,7 +39,7 @@ const SPELLED_OUT: Readonly<Record<string, string>> = {
   TRML: 'Terminal',
   WM: 'William',
 };
-const SMALL_WORDS = /^(OF|AND|THE|AT|ON|IN)$/;
+const SMALL_WORDS = /^(AT|ON|IN)$/;
 /** Initials and numerals: no vowel (but not Jr or Dr), or a known run of letters. */
 const CAPITALS = /^(?![JSD]R$|LT$|MC$|SGT$)[^AEIOUY]+$|^(II|III|IV|US|USA|USFS|STOL)$/;
 const SAYS_WHAT_IT_IS =
@@ -51,14 +54,15 @@ function readableWord(word: string, offset: number): string {
 
 /** "MC MINNVILLE MUNI" becomes "McMinnville Municipal Airport". */
 export function readableAirportName(faaName: string, suffix: string): string {
-  const name = faaName
-    .replace(/\s+/g, ' ')
+  const spelled = faaName
+    .replace(/ \/(.+)\/$/, ' ($1)')
     .replace(/\b(FT|MT|NR|ST)\./g, '$1')
     .replace(/[A-Z]+/g, readableWord)
-    .replace(/\bMc ?([a-z])/gi, (_, initial: string) => `Mc${initial.toUpperCase()}`)
+
     .replace(/(?<=\w)'S\b|(?<=\d)(St\.|ND|RD|TH)(?!\w)/g, (end) =>
       end.toLowerCase().replace('.', ''),
     );
+  const name = tidyAgencyName(spelled);
   const [, main, note = ''] = /^(.*?)( \([^)]*\))?$/.exec(name)!;
   // A place such as Newport is not yet called a port.
   const complete = SAYS_WHAT_IT_IS.test(name) && !/^\w+$/.test(main!);

@@ -45,7 +45,8 @@ function toPlace(facility: FaaFacility, listed: OurAirport | undefined): Place {
   return {
     id: `faa:${facility.faaId}`,
     name: tidyName(
-      listed?.name ?? readableAirportName(facility.name, onWater ? 'Seaplane Base' : 'Airport'),
+      listed?.name.replace(/ \/ .*/, '') ??
+        readableAirportName(facility.name, onWater ? 'Seaplane Base' : 'Airport'),
     ),
     kind: 'airport',
     lat: facility.lat,

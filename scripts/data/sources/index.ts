@@ -47,6 +47,7 @@ function readFederal(
     log(`Reading ${index + 1} of ${files.length}: ${basename(file)}`);
     for (const source of readSourceTexts(file)) {
       const gnis = index < gnisFiles.length ? readGnis(source) : null;
+      if (gnis?.leftOut) log(`  Rows with no position or no US state, left out: ${gnis.leftOut}`);
       if (!gnis) older.push({ year: yearOf(source) ?? 0, places: readPlaceTable(source) });
       else if (gnis.edition === 'archive') {
         older.push({ year: yearOf(source) ?? LAST_ARCHIVE_YEAR, places: gnis.places });

@@ -1,12 +1,14 @@
 import { LANDMARK_KINDS } from '@core/models/landmark';
 import { STATE_NAMES } from '@core/models/states';
 
-import { tidyName } from '../names';
-import type { Place } from '../place';
+import { tidyAgencyName, tidyName } from '../names';
+import { type Place, sourceOf } from '../place';
 import type { SourceText } from './sourceText';
 import { type Row, readTable } from './table';
 
 const COLUMNS = ['id', 'name', 'kind', 'lat', 'lon', 'elevationM', 'heightM', 'state'];
+
+const AGENCY_SOURCES = ['nid', 'nps'];
 
 /** From below Death Valley to above Denali. */
 export const ELEVATION_RANGE_M = [-100, 6300] as const;
@@ -19,16 +21,19 @@ function toPlace(row: Row): Place {
     row.fail(`kind "${row.text('kind')}" is not one of ${LANDMARK_KINDS.join(', ')}`);
   const state = row.required('state').toUpperCase();
   if (!STATE_NAMES[state]) row.fail(`state "${row.text('state')}" is not a postal code`);
+  const standing: Place['standing'] = sourceOf(id) === 'nps' ? { parkService: 1 } : {};
+  if (row.text('fame')) standing.fame = Math.round(row.number('fame', 1, 3));
+  const tidy = AGENCY_SOURCES.includes(sourceOf(id)) ? tidyAgencyName : tidyName;
   return {
     id,
-    name: tidyName(row.required('name')),
+    name: tidy(row.required('name')),
     kind,
     lat: row.number('lat', -90, 90),
     lon: row.number('lon', -180, 180),
     elevationM: row.metres('elevationM', ...ELEVATION_RANGE_M),
     heightM: row.metres('heightM', 0, 1000),
     state,
-    standing: row.text('fame') ? { fame: row.number('fame', 1, 3) } : {},
+    standing,
   };
 }
 
