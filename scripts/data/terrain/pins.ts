@@ -1,19 +1,45 @@
 import { wrap180 } from '@core/geo/angles';
 import type { Landmark } from '@core/models/landmark';
-import { M_PER_DEG, pinReachDeg, type Pin } from '@core/terrain/cell';
+import type { LatLon } from '@core/models/position';
+import { pinReachDeg, type Pin } from '@core/terrain/cell';
 import { postSpacingM, type Relief } from '@core/terrain/relief';
+import { VALLEY_REACH_POSTS, surroundingsM, valleyRoomM } from '@core/terrain/valley';
 
-const SUMMIT_REACH_POSTS = 1.5;
+/** A summit's reach: a share of the post spacing, and a run that keeps its own slope under 34°. */
+const SUMMIT_REACH_POSTS = 0.4;
+const SUMMIT_REACH_PER_LIFT = 3;
+/** A lone butte can stand this far above a grid that shows nothing of it. */
+const LONE_SUMMIT_M = 150;
+/** Ship Rock stands four times as high above the 30″ grid as the grid around it varies. */
+const LIFT_PER_RANGE = 4;
+/** Less than this is within the error of the sources. */
+const MIN_VALLEY_DEPTH_M = 15;
 
-/** Null unless the landmark's height is believable and tells more than the grid does. */
+/** Null unless the landmark's height is believable, and tells more than the grid does. */
 export function pinOf(grid: Relief, landmark: Landmark): Pin | null {
-  const { lat, lon, elevationM: heightM } = landmark;
-  if (heightM === null || landmark.kind !== 'peak') return null;
+  const { kind, lat, lon, elevationM: heightM } = landmark;
+  // A park's point may be anywhere in it, and a dam's height may be its crest's.
+  if (heightM === null || kind === 'park' || kind === 'structure') return null;
   const spacingM = postSpacingM(grid, landmark);
   const liftM = heightM - grid.heightAtM(lat, lon);
-  if (spacingM === 0 || liftM < 1) return null;
-  const reachM = Math.min(M_PER_DEG / 8, Math.max(SUMMIT_REACH_POSTS * spacingM, 2 * liftM));
-  return { lat, lon, heightM, reachM, isSummit: true };
+  if (spacingM === 0) return null;
+
+  if (kind === 'peak') {
+    if (liftM < 1 || !canStandSoHigh(grid, landmark, liftM)) return null;
+    const reachM = SUMMIT_REACH_POSTS * spacingM + SUMMIT_REACH_PER_LIFT * liftM;
+    return { lat, lon, heightM, reachM, isSummit: true };
+  }
+  if (-liftM < MIN_VALLEY_DEPTH_M || -liftM > valleyRoomM(grid, landmark)) return null;
+  return { lat, lon, heightM, reachM: VALLEY_REACH_POSTS * spacingM, isSummit: false };
+}
+
+/** Guards against feet given as metres, and summits listed in the wrong place. */
+function canStandSoHigh(grid: Relief, place: LatLon, liftM: number): boolean {
+  if (liftM <= LONE_SUMMIT_M) return true;
+  // The most that real summits stand above their grid: 640 m at 30″, and 2,900 m at 300″.
+  if (liftM > 400 + 0.6 * postSpacingM(grid, place)) return false;
+  const { fallM, riseM } = surroundingsM(grid, place);
+  return liftM <= LONE_SUMMIT_M + LIFT_PER_RANGE * (fallM + riseM);
 }
 
 /** The cells that a pin reaches into, each with the pin on its side of the antimeridian. */

@@ -30,7 +30,7 @@ export function* takeVantage(
     yield* loadRelief(pack, viewpoint, radiusM),
     viewpoint,
   );
-  return { observer, relief, sightLines: yield* sightLinesFrom(relief, observer, radiusM) };
+  return { observer, relief, sightLines: sightLinesFrom(relief, observer) };
 }
 
 /** `ground` is the terrain under the landmark. */

@@ -6,6 +6,7 @@ import {
   PIN_SHARE_SLOPE,
   pinSquares,
   type Pin,
+  type Squares,
   type TerrainBounds,
   type TerrainGrid,
 } from './cell';
@@ -23,19 +24,21 @@ export function boundsOf(grid: TerrainGrid, pins: readonly Pin[]): TerrainBounds
     blockSlope[block] = slope;
   }
 
-  // One summit and one valley floor act at any point, so the worst of each is added.
-  const raising = new Float32Array(blockTopM.length);
+  // One valley floor and one summit act at any point, so the steepest of each is added.
   const lowering = new Float32Array(blockTopM.length);
-  for (const pin of pins) {
+  const raising = new Float32Array(blockTopM.length);
+  const deepestM = new Float32Array(blockTopM.length);
+  for (const pin of [...pins].sort((a, b) => Number(a.isSummit) - Number(b.isSummit))) {
     const { lowM, highM } = survey(grid, pinSquares(grid, pin, grid.postsPerDeg));
-    const pullM = pin.isSummit ? pin.heightM - lowM : highM - pin.heightM;
-    const added = pin.isSummit ? raising : lowering;
-    const [west, south, east, north] = pinSquares(grid, pin, BLOCKS_PER_DEG);
-    for (let row = south; row <= north; row++) {
-      for (let column = west; column <= east; column++) {
-        const block = row * BLOCKS_PER_DEG + column;
-        added[block] = Math.max(added[block]!, (pullM * PIN_SHARE_SLOPE) / pin.reachM);
-        if (pin.isSummit) blockTopM[block] = Math.max(blockTopM[block]!, pin.heightM);
+    const slopePerM = PIN_SHARE_SLOPE / pin.reachM;
+    for (const block of blocksOf(pinSquares(grid, pin, BLOCKS_PER_DEG))) {
+      if (pin.isSummit) {
+        const pullM = Math.max(0, pin.heightM - lowM) + deepestM[block]!;
+        raising[block] = Math.max(raising[block]!, pullM * slopePerM);
+        blockTopM[block] = Math.max(blockTopM[block]!, pin.heightM);
+      } else {
+        lowering[block] = Math.max(lowering[block]!, (highM - pin.heightM) * slopePerM);
+        deepestM[block] = Math.max(deepestM[block]!, highM - pin.heightM);
       }
     }
   }
@@ -46,9 +49,17 @@ export function boundsOf(grid: TerrainGrid, pins: readonly Pin[]): TerrainBounds
   };
 }
 
+function blocksOf([west, south, east, north]: Squares): number[] {
+  const blocks = [];
+  for (let row = south; row <= north; row++) {
+    for (let column = west; column <= east; column++) blocks.push(row * BLOCKS_PER_DEG + column);
+  }
+  return blocks;
+}
+
 function survey(
   { south, postsPerDeg, postsM }: TerrainGrid,
-  [column0, row0, column1, row1]: [number, number, number, number],
+  [column0, row0, column1, row1]: Squares,
 ): { lowM: number; highM: number; slope: number } {
   const northM = M_PER_DEG / postsPerDeg;
   const eastM = northM * Math.cos(Math.min(89, Math.abs(south + 0.5) + 0.5) * RAD_PER_DEG);

@@ -61,12 +61,11 @@ export function pinReachDeg({ lat, reachM }: Pin): [number, number] {
   return [latDeg / Math.cos(lat * RAD_PER_DEG), latDeg];
 }
 
-/** The squares that a pin touches when the cell is cut `perDeg` to a side: [x0, y0, x1, y1]. */
-export function pinSquares(
-  grid: TerrainGrid,
-  pin: Pin,
-  perDeg: number,
-): [number, number, number, number] {
+/** The first and last column and row of a rectangle. */
+export type Squares = [west: number, south: number, east: number, north: number];
+
+/** The squares that a pin touches when the cell is cut `perDeg` to a side. */
+export function pinSquares(grid: TerrainGrid, pin: Pin, perDeg: number): Squares {
   const [lonDeg, latDeg] = pinReachDeg(pin);
   const x = pin.lon - grid.west;
   const y = pin.lat - grid.south;
@@ -125,16 +124,20 @@ export function surfaceHeightM(surface: TerrainSurface, x: number, y: number): n
   const { pinTable, links } = surface;
   let raiseM = 0;
   let lowerM = 0;
+  let summitShare = 0;
   for (; link !== 0; link = links[link + 1]!) {
     const at = links[link]!;
     const east = (x - pinTable[at]!) * pinTable[at + 2]!;
     const north = (y - pinTable[at + 1]!) * pinTable[at + 3]!;
     const squared = east * east + north * north;
     if (squared >= 1) continue;
-    const pullM = (pinTable[at + 4]! - gridM) * pinShare(Math.sqrt(squared));
+    const share = pinShare(Math.sqrt(squared));
+    const pullM = (pinTable[at + 4]! - gridM) * share;
     if (pinTable[at + 5] === 1) {
       if (pullM > raiseM) raiseM = pullM;
+      if (share > summitShare) summitShare = share;
     } else if (pullM < lowerM) lowerM = pullM;
   }
-  return gridM + raiseM + lowerM;
+  // A valley gives way to a summit, which so keeps its listed height.
+  return gridM + raiseM + lowerM * (1 - summitShare);
 }
