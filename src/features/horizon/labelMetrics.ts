@@ -1,0 +1,48 @@
+import type { Units } from '@core/models/settings';
+import type { LabelMetrics } from '@core/view/labelShapes';
+import { distanceText } from '@lib/format';
+import { TOUCH_TARGET } from '@ui/theme';
+
+/** At a font scale of 1. */
+export const LABEL_PX = {
+  thickness: 26,
+  name: 14,
+  distance: 12,
+  icon: 15,
+  gap: 4,
+  end: 8,
+} as const;
+const LONGEST_PX = 270;
+
+/** Advance widths of the bold face from space to tilde, in hundredths of an em. */
+// prettier-ignore
+const ADVANCES = [
+  32, 31, 39, 77, 61, 97, 73, 21, 34, 34, 49, 60, 28, 38, 28, 44, 66, 44, 58, 60, 63, 61, 63, 54,
+  63, 58, 28, 28, 57, 62, 57, 55, 79, 68, 65, 66, 69, 60, 57, 72, 71, 43, 57, 67, 56, 86, 72, 75,
+  63, 76, 65, 61, 61, 69, 65, 89, 69, 65, 62, 34, 44, 35, 59, 40, 29, 56, 60, 51, 60, 57, 37, 60,
+  58, 30, 26, 56, 32, 89, 58, 58, 60, 60, 38, 51, 38, 57, 53, 74, 54, 53, 51, 39, 26, 39, 54,
+];
+const OTHER_ADVANCE = 66;
+
+function widthEm(text: string): number {
+  let hundredths = 0;
+  for (let i = 0; i < text.length; i++) {
+    hundredths += ADVANCES[text.charCodeAt(i) - 32] ?? OTHER_ADVANCE;
+  }
+  return hundredths / 100;
+}
+
+/** Sizes labels from the font's own table, since the layout cannot wait for them to be drawn. */
+export function labelMetrics(units: Units, fontScale: number): LabelMetrics {
+  const { thickness, name, distance, icon, gap, end } = LABEL_PX;
+  const fixedPx = icon + 2 * gap + 2 * end + 4;
+  return {
+    thicknessPx: thickness * fontScale,
+    targetPx: TOUCH_TARGET,
+    lengthPx({ landmark, distanceM }) {
+      const textPx =
+        widthEm(landmark.name) * name + widthEm(distanceText(distanceM, units)) * distance;
+      return Math.ceil(Math.min(LONGEST_PX, fixedPx + textPx) * fontScale);
+    },
+  };
+}
