@@ -85,7 +85,7 @@ function followViewpoint(): void {
     // A manual viewpoint may be a continent away from the phone, whose field is then no fault.
     viewfinder.tracker.expectField(active.mode === 'gps' ? field : null);
   }
-  if (trackDeg !== null) viewfinder.followTrack(trackDeg);
+  viewfinder.followTrack(trackDeg);
   publish();
 }
 

@@ -7,7 +7,7 @@ export type ExpectedField = Pick<MagneticField, 'strengthMicroT' | 'dipDeg'>;
 
 /** How far a clean reading strays: a share of the strength, and degrees of dip. */
 const STRENGTH_SPREAD = 0.12;
-const DIP_SPREAD_DEG = 6;
+const DIP_SPREAD_DEG = 7;
 /** A magnetometer's gain, and the building around it, can be this far from the model. */
 const MAX_GAIN = 1.25;
 /** The first guess counts as this many seconds of clean readings, and all of them as the second. */

@@ -5,7 +5,7 @@ import { DEG_PER_RAD, RAD_PER_DEG } from '@core/geo/angles';
 import { noRotation } from './rotation';
 
 /** The system's tilt is shaken by every step and turn, so it is followed this slowly. */
-const LEVELLING_S = 1.5;
+const LEVELLING_S = 2.5;
 /** A gyroscope cannot lose this much tilt in that time, so larger gaps close much faster. */
 const TILT_GAP_RAD = 6 * RAD_PER_DEG;
 /** Across a longer gap one sample of the rate says little, and the system's own turn is used. */

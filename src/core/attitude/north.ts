@@ -1,4 +1,4 @@
-import { wrap180 } from '@core/geo/angles';
+import { clamp, wrap180 } from '@core/geo/angles';
 
 import { NorthModel } from './northModel';
 import { NorthVote } from './northVote';
@@ -11,18 +11,19 @@ const DEVIATION_LASTS_S = 15;
 const DEVIATION_LASTS_DEG = 90;
 const FIRST_READING_DEG = 30;
 /** A reading this many deviations away counts half, and further ones fade out (Student's t). */
-const OUTLIER_AT = 2;
+const OUTLIER_AT = 1.5;
 /** The shown north follows the estimate at once after a lock, then ever more gently, up to this. */
 const PULL_S = 10;
 const FIRST_PULL_S = 0.1;
 const PULL_S_PER_S = 0.07;
 
-/** Held by an alignment, the compass counts only once the phone has rested within so many degrees. */
-const REST_WITHIN_DEG = 4;
-const REST_AFTER_S = 5;
-/** A jump of the compass by this much is metal that has moved, never the gyroscope's drift. */
-const JUMP_DEG = 10;
-const DEVIATION_SMOOTHING_S = 0.5;
+/** Under an alignment: a hand's shake within this angle is no turn, and leaves the deviation be. */
+const SHAKE_DEG = 3;
+/** A reading this many deviations away then means that metal has moved, or the phone among it. */
+const JUMP_AT = 3;
+const SAMPLE_NOISE = 9;
+/** How much a compass's error changes with the heading inside a vehicle. */
+const CABIN_DEVIATION_DEG = 45;
 /** After a break in the readings, the compass gets this long to wake before the hold resumes. */
 const WAKING_S = 2;
 
@@ -34,13 +35,15 @@ export class North {
   compassErrorDeg = 0;
   /** How far the last compass reading was from the estimate. */
   disagreementDeg = 0;
+  isInVehicle = false;
   private readonly model = new NorthModel();
   private readonly vote = new NorthVote();
   private isLocked = false;
   private ageS = 0;
   private mode: 'free' | 'waking' | 'held' = 'free';
-  private restS = 0;
-  private restTurnDeg = 0;
+  private shakeDeg = 0;
+  private compassDeg = 0;
+  private doubt = 1;
   /** The gyroscope's turn, and the time, since the last compass reading. */
   private turnDeg = 0;
   private elapsedS = 0;
@@ -52,19 +55,14 @@ export class North {
     if (this.mode === 'held') this.mode = 'waking';
   }
 
-  /** Takes the shown north as right. From now on the compass only measures the gyroscope's drift. */
+  /** Takes the shown north as right. From now on the compass only measures the gyroscope's errors. */
   hold(): void {
-    if (!this.isLocked) {
-      this.mode = 'waking';
-      return;
-    }
-    const { model } = this;
-    const deviationDeg = model.offsetDeg + model.deviationDeg - this.shownDeg;
-    if (this.mode !== 'held') this.compassErrorDeg += deviationDeg;
-    model.setOffset(this.shownDeg, 0);
-    model.setDeviation(this.compassErrorDeg, COMPASS_NOISE);
-    this.mode = 'held';
-    this.restS = this.restTurnDeg = 0;
+    this.mode = this.isLocked ? 'held' : 'waking';
+    if (!this.isLocked) return;
+    this.compassErrorDeg = wrap180(this.compassDeg - this.shownDeg);
+    this.model.pin(this.shownDeg, this.compassDeg, SAMPLE_NOISE, this.heldDeviationVariance());
+    // The shown north has already been carried through this much.
+    this.turnDeg = this.elapsedS = this.shakeDeg = 0;
   }
 
   release(): void {
@@ -86,56 +84,58 @@ export class North {
 
   /** `compassDeg` is the offset by the compass alone, over `dtS`; `anomaly` is `FieldCheck`'s. */
   measure(compassDeg: number, anomaly: number, dtS: number): void {
-    if (this.mode === 'held') this.measureDrift(compassDeg, anomaly, dtS);
-    else this.measureNorth(compassDeg - this.compassErrorDeg, anomaly, dtS);
+    this.compassDeg = compassDeg;
+    this.doubt = 1 + anomaly;
+    if (this.mode === 'held') this.measureGyroscope(dtS);
+    else this.measureNorth(compassDeg - this.compassErrorDeg, dtS);
     if (this.mode === 'waking' && this.ageS > WAKING_S) this.hold();
     this.disagreementDeg = Math.abs(wrap180(compassDeg - this.model.offsetDeg));
     this.turnDeg = this.elapsedS = 0;
   }
 
-  private measureNorth(compassDeg: number, anomaly: number, dtS: number): void {
-    const { model, vote, turnDeg, elapsedS } = this;
-    const doubt = 1 + anomaly;
+  private measureNorth(compassDeg: number, dtS: number): void {
+    const { model, vote, turnDeg, elapsedS, doubt } = this;
     if (this.isLocked) {
       const change = elapsedS / DEVIATION_LASTS_S + Math.abs(turnDeg) / DEVIATION_LASTS_DEG;
       vote.rivalDeg += model.missedDeg(turnDeg, elapsedS);
       model.predict(turnDeg, elapsedS, Math.exp(-change), DEVIATION_DEG ** 2 * doubt);
-      const surpriseDeg = model.surpriseDeg(compassDeg);
+      const surpriseDeg = wrap180(compassDeg - model.readingDeg);
       const usual = OUTLIER_AT ** 2 * (model.readingVariance + DEVIATION_DEG ** 2);
       model.correct(surpriseDeg, (COMPASS_NOISE / dtS) * doubt * (1 + surpriseDeg ** 2 / usual));
     } else {
-      this.lock(compassDeg, doubt);
-      this.shownDeg = compassDeg;
+      this.lock(compassDeg);
     }
-    if (vote.isOverturned(model.offsetDeg, compassDeg, dtS / Math.sqrt(doubt), dtS)) {
-      this.lock(vote.rivalDeg, doubt);
+    if (vote.isOverturned(model.offsetDeg, compassDeg, dtS / doubt, dtS)) {
+      this.lock(vote.rivalDeg);
     }
   }
 
-  private lock(offsetDeg: number, doubt: number): void {
-    this.model.setOffset(offsetDeg, DEVIATION_DEG ** 2);
-    this.model.setDeviation(0, 0);
-    this.model.doubtOffset(FIRST_READING_DEG ** 2 * doubt);
+  private lock(offsetDeg: number): void {
+    this.model.lock(offsetDeg, FIRST_READING_DEG ** 2 * this.doubt, DEVIATION_DEG ** 2);
+    this.shownDeg = offsetDeg;
     this.isLocked = true;
     this.ageS = 0;
   }
 
   /** A compass that is wrong is at least steadily wrong, for as long as the phone points one way. */
-  private measureDrift(compassDeg: number, anomaly: number, dtS: number): void {
-    const { model, turnDeg, elapsedS } = this;
-    model.predict(turnDeg, elapsedS, 1, 0);
-    const surpriseDeg = model.surpriseDeg(compassDeg);
-    this.restS += elapsedS;
-    this.restTurnDeg += turnDeg + model.missedDeg(turnDeg, elapsedS);
-    if (Math.abs(this.restTurnDeg) > REST_WITHIN_DEG || Math.abs(surpriseDeg) > JUMP_DEG) {
-      this.restS = this.restTurnDeg = 0;
-    }
-    if (this.restS > REST_AFTER_S) {
-      model.correct(surpriseDeg, (COMPASS_NOISE / dtS) * Math.sqrt(1 + anomaly));
+  private measureGyroscope(dtS: number): void {
+    const { model, turnDeg, elapsedS, compassDeg } = this;
+    const movedDeg = this.shakeDeg + turnDeg + model.missedDeg(turnDeg, elapsedS);
+    this.shakeDeg = clamp(movedDeg, -SHAKE_DEG, SHAKE_DEG);
+    const kept = Math.exp(-Math.abs(movedDeg - this.shakeDeg) / DEVIATION_LASTS_DEG);
+    model.predict(turnDeg, elapsedS, kept, this.heldDeviationVariance());
+    const surpriseDeg = wrap180(compassDeg - model.readingDeg);
+    if (surpriseDeg ** 2 > JUMP_AT ** 2 * (model.readingVariance + SAMPLE_NOISE)) {
+      model.rebias(compassDeg, SAMPLE_NOISE, this.heldDeviationVariance());
     } else {
-      const share = Math.min(1, dtS / DEVIATION_SMOOTHING_S);
-      model.setDeviation(model.deviationDeg + surpriseDeg * share, COMPASS_NOISE);
+      model.correct(surpriseDeg, (COMPASS_NOISE / dtS) * Math.sqrt(this.doubt));
     }
-    this.compassErrorDeg = model.deviationDeg + wrap180(model.offsetDeg - this.shownDeg);
+    this.compassErrorDeg = wrap180(model.readingDeg - this.shownDeg);
+  }
+
+  /** A compass found far off is off by as much again on other headings. */
+  private heldDeviationVariance(): number {
+    const deviationDeg = this.isInVehicle ? CABIN_DEVIATION_DEG : DEVIATION_DEG;
+    return deviationDeg ** 2 * this.doubt + this.compassErrorDeg ** 2;
   }
 }

@@ -51,6 +51,11 @@ export class AttitudeTracker {
     else this.north.release();
   }
 
+  /** Inside a vehicle, a held north trusts the compass only while the heading stays the same. */
+  setInVehicle(isInVehicle: boolean): void {
+    this.north.isInVehicle = isInVehicle;
+  }
+
   /** The sensors have stopped. What was learned about them is kept for the next start. */
   suspend(): void {
     this.lastTimeS = null;

@@ -51,10 +51,11 @@ export class Viewfinder {
     return true;
   }
 
-  /** Keeps a window's alignment through the vehicle's turns. */
-  followTrack(trackDeg: number): void {
-    const isSensing = this.tracker.pose(0) !== null;
-    if (!this.vehicle || !isSensing) return;
+  /** Takes the GPS track, null at rest, and keeps a window's alignment through its turns. */
+  followTrack(trackDeg: number | null): void {
+    // GPS comes and goes in a cabin, so a window's alignment counts as travelling too.
+    this.tracker.setInVehicle(trackDeg !== null || this.vehicle !== null);
+    if (trackDeg === null || !this.vehicle || !this.tracker.pose(0)) return;
     const missedDeg = this.vehicle.missedDeg(trackDeg);
     if (!this.tracker.hasGyroscope) this.alignment?.nudge(missedDeg, 0, 0);
   }
