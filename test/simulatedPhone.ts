@@ -56,7 +56,11 @@ export function simulatedPhone(onReading, settings = {}) {
     const toDevice = quat.conjugate([], sensed);
     const drift = vec3.transformQuat([], [0, 0, -phone.driftDegPerS * RAD], toDevice);
     const { strengthMicroT, dipDeg } = phone.field;
-    const field = vec3.scale([], [0, Math.cos(dipDeg * RAD), -Math.sin(dipDeg * RAD)], strengthMicroT);
+    const field = vec3.scale(
+      [],
+      [0, Math.cos(dipDeg * RAD), -Math.sin(dipDeg * RAD)],
+      strengthMicroT,
+    );
     last = truth;
     return {
       timeS: phone.timeS,

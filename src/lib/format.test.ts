@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import {
   bearingText,
@@ -17,7 +17,10 @@ test('numbers read as Intl writes them, with a true minus and never −0', () =>
   fc.assert(
     fc.property(fc.integer({ min: -1e9, max: 1e9 }), fc.nat(4), (whole, decimals) => {
       const value = whole / 97;
-      const intl = value.toLocaleString('en-US', { minimumFractionDigits: decimals, maximumFractionDigits: decimals });
+      const intl = value.toLocaleString('en-US', {
+        minimumFractionDigits: decimals,
+        maximumFractionDigits: decimals,
+      });
       expect(numberText(value, decimals)).toBe(intl.replace(/^-(?=[0.]*$)/, '').replace('-', '−'));
     }),
     SEEDED,
@@ -29,7 +32,10 @@ test.each([
   [-86, '−86 m', '−282 ft'],
   [-0.1, '0 m', '0 ft'],
 ])('a height of %d m reads %s or %s', (heightM, metric, imperial) => {
-  expect([heightText(heightM, 'metric'), heightText(heightM, 'imperial')]).toEqual([metric, imperial]);
+  expect([heightText(heightM, 'metric'), heightText(heightM, 'imperial')]).toEqual([
+    metric,
+    imperial,
+  ]);
 });
 
 test.each([
@@ -42,7 +48,10 @@ test.each([
   [42_000, '42 km', '26 mi'],
   [3_973_365, '3,973 km', '2,469 mi'],
 ])('%d m reads briefly as %s or %s', (distanceM, metric, imperial) => {
-  expect([distanceText(distanceM, 'metric'), distanceText(distanceM, 'imperial')]).toEqual([metric, imperial]);
+  expect([distanceText(distanceM, 'metric'), distanceText(distanceM, 'imperial')]).toEqual([
+    metric,
+    imperial,
+  ]);
 });
 
 test.each(['metric', 'imperial'])('an exact %s distance is within 0.5%% from 100 m up', (units) => {
@@ -87,7 +96,11 @@ test('a position has four decimals', () => {
 });
 
 describe('the spoken form', () => {
-  const sighting = (name, bearingDeg = 275) => ({ landmark: { name, kind: 'peak' }, distanceM: 42_000, bearingDeg });
+  const sighting = (name, bearingDeg = 275) => ({
+    landmark: { name, kind: 'peak' },
+    distanceM: 42_000,
+    bearingDeg,
+  });
 
   test.each([
     ['metric', 295, 'Mount X, peak, 42 km, bearing 275 degrees, turn left 20'],
@@ -103,7 +116,12 @@ describe('the spoken form', () => {
     expect(spokenSighting(sighting('X', 359.6), 'metric', null)).toMatch(/bearing 0 degrees$/);
   });
 
-  test.each(["O'Malley & <Sons>", 'Peak {{kind}}', '$t(common.save)', 'Cost $& more'])('keeps the name %s as it is', (name) => {
-    expect(spokenSighting(sighting(name), 'metric', null)).toBe(`${name}, peak, 42 km, bearing 275 degrees`);
-  });
+  test.each(["O'Malley & <Sons>", 'Peak {{kind}}', '$t(common.save)', 'Cost $& more'])(
+    'keeps the name %s as it is',
+    (name) => {
+      expect(spokenSighting(sighting(name), 'metric', null)).toBe(
+        `${name}, peak, 42 km, bearing 275 degrees`,
+      );
+    },
+  );
 });

@@ -10,6 +10,8 @@ const LEVELLING_S = 2.5;
 const TILT_GAP_RAD = 6 * RAD_PER_DEG;
 /** Across a longer gap one sample of the rate says little, and the system's own turn is used. */
 const MAX_INTEGRATION_S = 0.07;
+/** After a stall a browser may send the rate before the attitude, so the system leads a little longer. */
+const BRIDGE_S = 0.06;
 const UP: ReadonlyVec3 = [0, 0, 1];
 
 const spare = noRotation();
@@ -24,17 +26,19 @@ export class GyroFrame {
   turnDeg = 0;
   private readonly lastSystem = noRotation();
   private ageS = 0;
+  private bridgeS = 0;
 
   restart(deviceToWorld: ReadonlyQuat): void {
     quat.copy(this.deviceToLevel, deviceToWorld);
     quat.copy(this.lastSystem, deviceToWorld);
     quat.identity(this.step);
-    this.turnDeg = this.ageS = 0;
+    this.turnDeg = this.ageS = this.bridgeS = 0;
   }
 
   advance(deviceToWorld: ReadonlyQuat, rateRadPerS: ReadonlyVec3, dtS: number): void {
     const { deviceToLevel, step, lastSystem } = this;
-    if (dtS > MAX_INTEGRATION_S) {
+    this.bridgeS = dtS > MAX_INTEGRATION_S ? BRIDGE_S : this.bridgeS - dtS;
+    if (this.bridgeS > 0) {
       quat.multiply(step, quat.conjugate(spare, lastSystem), deviceToWorld);
     } else {
       setTurn(step, rateRadPerS[0], rateRadPerS[1], rateRadPerS[2], vec3.length(rateRadPerS) * dtS);

@@ -10,6 +10,8 @@ const DEVIATION_DEG = 7;
 const DEVIATION_LASTS_S = 15;
 const DEVIATION_LASTS_DEG = 90;
 const FIRST_READING_DEG = 30;
+/** Sensors often start with stale or unsettled values, so at first each reading replaces the last. */
+const STARTING_S = 0.25;
 /** A reading this many deviations away counts half, and further ones fade out (Student's t). */
 const OUTLIER_AT = 1.5;
 /** The shown north follows the estimate at once after a lock, then ever more gently, up to this. */
@@ -39,6 +41,7 @@ export class North {
   private readonly model = new NorthModel();
   private readonly vote = new NorthVote();
   private isLocked = false;
+  private startingS = STARTING_S;
   private ageS = 0;
   private mode: 'free' | 'waking' | 'held' = 'free';
   private shakeDeg = 0;
@@ -51,7 +54,7 @@ export class North {
   /** The gyroscope's frame is new, so the next compass reading sets north. */
   restart(): void {
     this.isLocked = false;
-    this.vote.restart();
+    this.startingS = STARTING_S;
     if (this.mode === 'held') this.mode = 'waking';
   }
 
@@ -76,6 +79,7 @@ export class North {
     this.turnDeg += turnDeg;
     this.elapsedS += dtS;
     this.ageS += dtS;
+    this.startingS -= dtS;
     this.shownDeg += this.model.missedDeg(turnDeg, dtS);
     const estimateDeg = this.model.offsetDeg + this.model.missedDeg(this.turnDeg, this.elapsedS);
     const pullS = Math.min(PULL_S, FIRST_PULL_S + PULL_S_PER_S * this.ageS);
@@ -95,7 +99,7 @@ export class North {
 
   private measureNorth(compassDeg: number, dtS: number): void {
     const { model, vote, turnDeg, elapsedS, doubt } = this;
-    if (this.isLocked) {
+    if (this.isLocked && this.startingS <= 0) {
       const change = elapsedS / DEVIATION_LASTS_S + Math.abs(turnDeg) / DEVIATION_LASTS_DEG;
       vote.rivalDeg += model.missedDeg(turnDeg, elapsedS);
       model.predict(turnDeg, elapsedS, Math.exp(-change), DEVIATION_DEG ** 2 * doubt);
@@ -104,6 +108,7 @@ export class North {
       model.correct(surpriseDeg, (COMPASS_NOISE / dtS) * doubt * (1 + surpriseDeg ** 2 / usual));
     } else {
       this.lock(compassDeg);
+      vote.restart();
     }
     if (vote.isOverturned(model.offsetDeg, compassDeg, dtS / doubt, dtS)) {
       this.lock(vote.rivalDeg);

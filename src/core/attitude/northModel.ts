@@ -63,7 +63,12 @@ export class NorthModel {
   }
 
   /** Takes this offset as exact, and puts the rest of the reading down to the compass. */
-  pin(offsetDeg: number, compassDeg: number, readingVariance: number, deviationVariance: number): void {
+  pin(
+    offsetDeg: number,
+    compassDeg: number,
+    readingVariance: number,
+    deviationVariance: number,
+  ): void {
     this.forget(OFFSET);
     this.state[OFFSET] = offsetDeg;
     this.rebias(compassDeg, readingVariance, deviationVariance);
@@ -130,7 +135,15 @@ function sumRead(values: Float64Array, at: number): number {
 }
 
 /** One step of the model, applied to the state or to a row or column of its covariance. */
-function advance(values: Float64Array, at: number, stride: number, turnDeg: number, dtS: number, kept: number): void {
-  values[at + OFFSET * stride]! += values[at + DRIFT * stride]! * dtS + values[at + SCALE * stride]! * turnDeg;
+function advance(
+  values: Float64Array,
+  at: number,
+  stride: number,
+  turnDeg: number,
+  dtS: number,
+  kept: number,
+): void {
+  values[at + OFFSET * stride]! +=
+    values[at + DRIFT * stride]! * dtS + values[at + SCALE * stride]! * turnDeg;
   values[at + DEVIATION * stride]! *= kept;
 }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { quat, vec3 } from 'gl-matrix';
 
 import { gapDeg, headingGapDeg, rotationOfPose } from '@test/simulatedPhone';
@@ -29,7 +29,10 @@ test('heading and pitch are those of the camera axis, and facing is the heading'
     fc.property(poses(angle(-59.9, 59.9)), (pose) => {
       const [east, north, up] = vec3.transformQuat([], [0, 0, -1], rotationOfPose(pose));
       const { headingDeg, pitchDeg, facingDeg } = poseOf(rotationOfPose(pose));
-      expect(headingGapDeg(headingDeg, (Math.atan2(east, north) * 180) / Math.PI)).toBeCloseTo(0, 6);
+      expect(headingGapDeg(headingDeg, (Math.atan2(east, north) * 180) / Math.PI)).toBeCloseTo(
+        0,
+        6,
+      );
       expect(Math.sin((pitchDeg * Math.PI) / 180)).toBeCloseTo(up, 9);
       expect(facingDeg).toBe(headingDeg);
     }),
@@ -65,15 +68,21 @@ test('adding to the heading leaves pitch and roll', () => {
   expect(gapDeg(turned, expected)).toBeCloseTo(0, 9);
 });
 
-test.each([-90, -40, 0, 25])('the twist of a portrait phone at pitch %d is its heading', (pitchDeg) => {
-  expect(twistDeg(rotationOfPose({ headingDeg: 250, pitchDeg }))).toBeCloseTo(-110, 9);
-});
+test.each([-90, -40, 0, 25])(
+  'the twist of a portrait phone at pitch %d is its heading',
+  (pitchDeg) => {
+    expect(twistDeg(rotationOfPose({ headingDeg: 250, pitchDeg }))).toBeCloseTo(-110, 9);
+  },
+);
 
 test('gravity and the field give back the rotation', () => {
   fc.assert(
     fc.property(anyPose, (pose) => {
       const toDevice = quat.conjugate([], rotationOfPose(pose));
-      const [up, field] = [[0, 0, 9.8], [0, 21, -47]].map((v) => vec3.transformQuat([], v, toDevice));
+      const [up, field] = [
+        [0, 0, 9.8],
+        [0, 21, -47],
+      ].map((v) => vec3.transformQuat([], v, toDevice));
       expect(gapDeg(rotationOfVectors(up, field), rotationOfPose(pose))).toBeLessThan(1e-6);
     }),
     SEEDED,
@@ -86,6 +95,9 @@ test('no north is made up from a vertical field, no field or free fall', () => {
   expect(rotationOfVectors([0, 0, 0], [0, 20, -40])).toBeNull();
 });
 
-test.each([null, undefined, NaN, Infinity])('a vector with a part that is %s is no vector', (part) => {
-  expect(vectorOf(1, part, 3)).toBeUndefined();
-});
+test.each([null, undefined, NaN, Infinity])(
+  'a vector with a part that is %s is no vector',
+  (part) => {
+    expect(vectorOf(1, part, 3)).toBeUndefined();
+  },
+);

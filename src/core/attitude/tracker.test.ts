@@ -34,14 +34,15 @@ describe.each([true, false])('with a gyroscope; magnetometer stream: %s', (hasMa
     expect(worstDeg(4, (t) => ({ headingDeg: 20 * t, pitchDeg: -30 * t }))).toBeLessThan(0.01);
   });
 
-  test.each([15, 25, 60, 179])('a first reading %d° wrong is forgotten within a second', (wrongDeg) => {
-    const { phone, errorDeg } = track({ hasMagnetometer, compassErrorDeg: wrongDeg });
-    phone.run(0.05);
-    phone.run(0.95, () => ({ compassErrorDeg: 0 }));
-    expect(errorDeg()).toBeLessThan(2.5);
-    phone.run(4);
-    expect(errorDeg()).toBeLessThan(1);
-  });
+  test.each([15, 25, 60, 179])(
+    'a first reading %d° wrong is forgotten within a second',
+    (wrongDeg) => {
+      const { phone, errorDeg } = track({ hasMagnetometer, compassErrorDeg: wrongDeg });
+      phone.run(0.15);
+      phone.run(0.85, () => ({ compassErrorDeg: 0 }));
+      expect(errorDeg()).toBeLessThan(0.1);
+    },
+  );
 
   test('a first reading with the wrong tilt is forgotten within a second', () => {
     const { phone, errorDeg } = track({ hasMagnetometer, tiltErrorDeg: -90 });
@@ -105,25 +106,36 @@ describe('without a gyroscope', () => {
   test('the pose goes 0.15 of the way in each 1/60 s', () => {
     const { tracker, phone } = track({ hasGyroscope: false });
     phone.run(1);
-    const headings = phone.run(3 / 60, () => ({ headingDeg: 40 }), () => tracker.pose(0).headingDeg);
+    const headings = phone.run(
+      3 / 60,
+      () => ({ headingDeg: 40 }),
+      () => tracker.pose(0).headingDeg,
+    );
     expect(headings).toEqual([1, 2, 3].map((n) => expect.closeTo(40 * (1 - 0.85 ** n), 6)));
   });
 
-  test.each([true, false])('a 90° turn settles as soon at 5 Hz as at 60 Hz; gyroscope: %s', (hasGyroscope) => {
-    const settlingS = (rateHz) => {
-      const { phone, errorDeg } = track({ hasGyroscope, rateHz });
-      phone.run(1);
-      const errors = phone.run(2, () => ({ headingDeg: 90 }), errorDeg);
-      return (errors.findIndex((deg) => deg < 0.3) + 1) / rateHz;
-    };
-    expect(settlingS(60)).toBeGreaterThan(0);
-    expect(Math.abs(settlingS(5) - settlingS(60))).toBeLessThan(0.2);
-  });
+  test.each([true, false])(
+    'a 90° turn settles as soon at 5 Hz as at 60 Hz; gyroscope: %s',
+    (hasGyroscope) => {
+      const settlingS = (rateHz) => {
+        const { phone, errorDeg } = track({ hasGyroscope, rateHz });
+        phone.run(1);
+        const errors = phone.run(2, () => ({ headingDeg: 90 }), errorDeg);
+        return (errors.findIndex((deg) => deg < 0.3) + 1) / rateHz;
+      };
+      expect(settlingS(60)).toBeGreaterThan(0);
+      expect(Math.abs(settlingS(5) - settlingS(60))).toBeLessThan(0.2);
+    },
+  );
 
   test('359° to 1° passes through north', () => {
     const { tracker, phone } = track({ hasGyroscope: false, headingDeg: 359 });
     phone.run(1);
-    const headings = phone.run(1, () => ({ headingDeg: 1 }), () => tracker.pose(0).headingDeg);
+    const headings = phone.run(
+      1,
+      () => ({ headingDeg: 1 }),
+      () => tracker.pose(0).headingDeg,
+    );
     expect(Math.max(...headings.map((deg) => headingGapDeg(deg, 0)))).toBeLessThan(1.001);
     expect(headings.at(-1)).toBeCloseTo(1, 6);
   });
@@ -181,6 +193,8 @@ describe('the accuracy', () => {
     const singapore = { strengthMicroT: 42, dipDeg: -13 };
     expect(track({ field: singapore }).warnings(5)).toContain(true);
     expect(track({ field: singapore }, null).warnings(5)).not.toContain(true);
-    expect(track({ field: { ...singapore, strengthMicroT: 200 } }, null).warnings(5)).toContain(true);
+    expect(track({ field: { ...singapore, strengthMicroT: 200 } }, null).warnings(5)).toContain(
+      true,
+    );
   });
 });

@@ -53,19 +53,33 @@ test('nudges add to the shown pose at once, and the pitch holds through a turn a
   view.nudge(3, 1);
   view.nudge(1, 0.5);
   const close = (deg) => expect.closeTo(deg, 4);
-  expect(view.pose()).toMatchObject({ headingDeg: close(2), facingDeg: close(2), pitchDeg: close(11.5) });
+  expect(view.pose()).toMatchObject({
+    headingDeg: close(2),
+    facingDeg: close(2),
+    pitchDeg: close(11.5),
+  });
   phone.run(2, (t) => ({ headingDeg: 358 + 45 * t, rollDeg: 45 * t }));
-  expect(view.pose()).toMatchObject({ headingDeg: close(92), pitchDeg: close(11.5), rollDeg: close(90) });
+  expect(view.pose()).toMatchObject({
+    headingDeg: close(92),
+    pitchDeg: close(11.5),
+    rollDeg: close(90),
+  });
 });
 
-test.each([0, -70, -80])('the centre is aligned exactly at pitch %d, and straight down stays down', (pitchDeg) => {
-  const { view, phone } = look({ headingDeg: 40, pitchDeg, rollDeg: 25 });
-  view.declinationDeg = 7.5;
-  view.alignTo(300, pitchDeg - 3);
-  expect(view.pose()).toMatchObject({ headingDeg: expect.closeTo(300), pitchDeg: expect.closeTo(pitchDeg - 3) });
-  phone.run(1, (t) => ({ pitchDeg: pitchDeg + t * (-90 - pitchDeg) }));
-  expect(view.pose().pitchDeg).toBeCloseTo(-90);
-});
+test.each([0, -70, -80])(
+  'the centre is aligned exactly at pitch %d, and straight down stays down',
+  (pitchDeg) => {
+    const { view, phone } = look({ headingDeg: 40, pitchDeg, rollDeg: 25 });
+    view.declinationDeg = 7.5;
+    view.alignTo(300, pitchDeg - 3);
+    expect(view.pose()).toMatchObject({
+      headingDeg: expect.closeTo(300),
+      pitchDeg: expect.closeTo(pitchDeg - 3),
+    });
+    phone.run(1, (t) => ({ pitchDeg: pitchDeg + t * (-90 - pitchDeg) }));
+    expect(view.pose().pitchDeg).toBeCloseTo(-90);
+  },
+);
 
 describe('held by the gyroscope, an alignment', () => {
   test('is not undone by a pull that was under way', () => {

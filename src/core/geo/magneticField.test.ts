@@ -25,7 +25,10 @@ describeShared('NOAA’s test values for WMM2025', () => {
 });
 
 test('declination is east in Denver and west in Maine', () => {
-  expect(modelFieldAt({ lat: 39.7392, lon: -104.9903 }, 0, NEW_YEAR).declinationDeg).toBeCloseTo(7.5, 0);
+  expect(modelFieldAt({ lat: 39.7392, lon: -104.9903 }, 0, NEW_YEAR).declinationDeg).toBeCloseTo(
+    7.5,
+    0,
+  );
   expect(modelFieldAt({ lat: 44.3, lon: -69.8 }, 0, NEW_YEAR).declinationDeg).toBeLessThan(-13);
 });
 

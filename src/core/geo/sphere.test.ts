@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { parse } from 'csv-parse/sync';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { Geodesic } from 'geographiclib-geodesic';
 
 import { describeShared, sharedPath } from '@test/shared';
@@ -19,13 +19,23 @@ const places = (maxLat) => fc.record({ lat: between(-maxLat, maxLat), lon: betwe
 
 describeShared('published examples', () => {
   test('distances and bearings are within each source’s tolerance', () => {
-    const rows = parse(readFileSync(sharedPath('truth/distance-bearing.csv')), { columns: true, cast: true });
+    const rows = parse(readFileSync(sharedPath('truth/distance-bearing.csv')), {
+      columns: true,
+      cast: true,
+    });
     expect(rows).toHaveLength(8);
     for (const row of rows) {
-      const [from, to] = [{ lat: row.lat1, lon: row.lon1 }, { lat: row.lat2, lon: row.lon2 }];
-      expect(Math.abs(greatCircleM(from, to) - row.distance_m)).toBeLessThanOrEqual(row.haversine_tolerance_m);
+      const [from, to] = [
+        { lat: row.lat1, lon: row.lon1 },
+        { lat: row.lat2, lon: row.lon2 },
+      ];
+      expect(Math.abs(greatCircleM(from, to) - row.distance_m)).toBeLessThanOrEqual(
+        row.haversine_tolerance_m,
+      );
       if (row.initial_bearing_deg === '') continue;
-      expect(headingGapDeg(trueBearingDeg(from, to), row.initial_bearing_deg)).toBeLessThanOrEqual(row.bearing_tolerance_deg);
+      expect(headingGapDeg(trueBearingDeg(from, to), row.initial_bearing_deg)).toBeLessThanOrEqual(
+        row.bearing_tolerance_deg,
+      );
     }
   });
 });
@@ -38,7 +48,8 @@ test('any two places agree with GeographicLib on the same sphere', () => {
       expect(Math.abs(greatCircleM(from, to) - s12)).toBeLessThan(s12 < 1.9e7 ? 1e-6 : 0.5);
       const bearingDeg = trueBearingDeg(from, to);
       expect(bearingDeg >= 0 && bearingDeg < 360).toBe(true);
-      if (s12 > 1 && s12 < HALF_WAY_ROUND_M - 1) expect(headingGapDeg(bearingDeg, azi1)).toBeLessThan(1e-5);
+      if (s12 > 1 && s12 < HALF_WAY_ROUND_M - 1)
+        expect(headingGapDeg(bearingDeg, azi1)).toBeLessThan(1e-5);
     }),
     SEEDED,
   );
@@ -70,7 +81,10 @@ test('travel ends where GeographicLib does, over the poles and the antimeridian 
 });
 
 test('across the antimeridian is a short way east', () => {
-  const [from, to] = [{ lat: 51.9, lon: 179.9 }, { lat: 51.9, lon: -179.9 }];
+  const [from, to] = [
+    { lat: 51.9, lon: 179.9 },
+    { lat: 51.9, lon: -179.9 },
+  ];
   expect(greatCircleM(from, to) / 1000).toBeCloseTo(13.72, 2);
   expect(trueBearingDeg(from, to)).toBeCloseTo(89.9, 1);
   expect(trueBearingDeg(to, from)).toBeCloseTo(270.1, 1);

@@ -33,16 +33,19 @@ export async function runJob<T>(job: Job<T>, options: JobOptions = {}): Promise<
       continue;
     }
     onSlice?.(spentMs);
-    const pause = step.value ?? new Promise((resume) => setTimeout(resume));
+    const pause = step.value ?? Promise.resolve();
     const resume = await pause.then(
       (value) => () => job.next(value),
       (error: unknown) => () => job.throw(error),
     );
+    // A promise that is already settled gives the screen no turn, so waiting does not end a slice.
+    const isSliceOver = spentMs >= sliceMs;
+    if (isSliceOver) await new Promise((resume) => setTimeout(resume));
     if (isDropped?.()) {
       job.return(undefined as T);
       return undefined;
     }
-    sliceStartMs = Date.now();
+    sliceStartMs = Date.now() - (isSliceOver ? 0 : spentMs);
     step = resume();
   }
   onSlice?.(Date.now() - sliceStartMs);
