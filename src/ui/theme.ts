@@ -140,3 +140,31 @@ export const MAP_COLORS = {
   viewpoint: '#1673D1',
   viewpointHalo: 'rgba(22, 115, 209, 0.28)',
 } as const;
+
+/** The 3D terrain by day and at dusk. `sunlight` and `shade` multiply the ground's colours. */
+const TERRAIN_GROUND = {
+  lowland: '#7CA05E',
+  plain: '#BDBC80',
+  forest: '#527850',
+  rock: '#998C7C',
+  snow: '#FFFFFF',
+};
+export const TERRAIN_COLORS = {
+  light: {
+    ...TERRAIN_GROUND,
+    sea: '#3F7BA3',
+    zenith: '#4F8CCB',
+    haze: '#C9DCEA',
+    sunlight: '#FFFCF2',
+    shade: '#4A5C7D',
+  },
+  dark: {
+    ...TERRAIN_GROUND,
+    sea: '#142C42',
+    zenith: '#0D1727',
+    haze: '#55647F',
+    sunlight: '#CDBDB8',
+    shade: '#1B2745',
+  },
+};
+export type TerrainColors = typeof TERRAIN_COLORS.light;

@@ -1,1 +1,27 @@
-export const terrain = {};
+export const terrain = {
+  view: '3D terrain',
+  altitude: 'Altitude above ground',
+  aboveGround: '{{height}} above ground',
+  stretch: 'Heights ×{{factor}}',
+  facing: 'Facing {{bearing}}',
+  pad: 'Flight buttons',
+  showPad: 'Show flight buttons',
+  hidePad: 'Hide flight buttons',
+  hint: 'Drag or arrow keys move; with Shift they turn. Scroll zooms.',
+  loading: 'Loading terrain',
+  noGl: '3D terrain can’t be drawn here',
+  noGlHint:
+    'It needs 3D graphics (WebGL), which are off, missing or failed to load. Look around, Radar and Map work without them.',
+  steps: {
+    forward: 'Move forward',
+    back: 'Move back',
+    left: 'Move left',
+    right: 'Move right',
+    turnLeft: 'Turn left',
+    turnRight: 'Turn right',
+    tiltUp: 'Tilt up',
+    tiltDown: 'Tilt down',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+  },
+};

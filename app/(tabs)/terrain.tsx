@@ -1,0 +1,1 @@
+export { TerrainScreen as default } from '@features/terrain/TerrainScreen';

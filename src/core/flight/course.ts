@@ -1,0 +1,86 @@
+import { DEG_PER_RAD, clamp, wrap180, wrap360 } from '@core/geo/angles';
+import { travel, trueBearingDeg } from '@core/geo/sphere';
+import { MAX_ALTITUDE_M, type Position } from '@core/models/position';
+import type { Sighting } from '@core/models/sighting';
+
+/** Where the user has asked the camera to be. */
+export interface Course {
+  position: Position;
+  headingDeg: number;
+  /** The elevation angle of the land that the view is framed on while near the ground. */
+  subjectDeg: number;
+  /** The user's own change to the pitch that suits the altitude. */
+  tiltDeg: number;
+  zoom: number;
+}
+
+/** One input. A stride is longer the higher the eye is. */
+export interface Steering {
+  forwardStrides?: number;
+  rightStrides?: number;
+  turnDeg?: number;
+  tiltDeg?: number;
+  zoomFactor?: number;
+}
+
+const UNDERFOOT_M = 2000;
+const ZOOM = { min: 0.6, max: 6 };
+
+export function courseFrom(position: Position, headingDeg: number): Course {
+  return { position, headingDeg, subjectDeg: 0, tiltDeg: 0, zoom: 1 };
+}
+
+/** The best-ranked visible peak, leaving out the one that the viewer stands on. */
+export function bestPeak(sightings: readonly Sighting[]): Sighting | undefined {
+  return sightings.find(
+    ({ visible, landmark, distanceM }) =>
+      visible && landmark.kind === 'peak' && distanceM > UNDERFOOT_M,
+  );
+}
+
+/** Faces the best peak, or failing that the best landmark. Give the best rank first. */
+export function facingTheView(course: Course, sightings: readonly Sighting[]): Course {
+  const subject =
+    bestPeak(sightings) ??
+    sightings.find(({ visible, distanceM }) => visible && distanceM > UNDERFOOT_M);
+  return {
+    ...courseFrom(course.position, subject?.bearingDeg ?? course.headingDeg),
+    subjectDeg: subject?.elevationAngleDeg ?? 0,
+  };
+}
+
+export function heightAboveM({ altitudeM, altitudeRef }: Position, groundM: number): number {
+  return clamp(altitudeRef === 'agl' ? altitudeM : altitudeM - groundM, 0, MAX_ALTITUDE_M);
+}
+
+/** Level flight climbs over ground that rises into its way. */
+export function clearOfGround(position: Position, groundM: number): Position {
+  const isBuried = position.altitudeRef === 'msl' && position.altitudeM < groundM;
+  return isBuried ? { ...position, altitudeM: Math.ceil(groundM) } : position;
+}
+
+export function steered(course: Course, steering: Steering, aboveGroundM: number): Course {
+  const {
+    forwardStrides = 0,
+    rightStrides = 0,
+    turnDeg = 0,
+    tiltDeg = 0,
+    zoomFactor = 1,
+  } = steering;
+  let { position, headingDeg } = course;
+  const distanceM = Math.hypot(forwardStrides, rightStrides) * (1000 + 0.6 * aboveGroundM);
+  if (distanceM > 0) {
+    const bearingDeg = headingDeg + Math.atan2(rightStrides, forwardStrides) * DEG_PER_RAD;
+    const reached = travel(position, bearingDeg, distanceM);
+    // North shifts along a great circle. Without this, flying on over a pole would turn back.
+    headingDeg += wrap180(trueBearingDeg(reached, position) + 180 - bearingDeg);
+    position = { ...position, ...reached };
+  }
+  return {
+    ...course,
+    position,
+    headingDeg: wrap360(headingDeg + turnDeg),
+    tiltDeg: course.tiltDeg + tiltDeg,
+    zoom: clamp(course.zoom * zoomFactor, ZOOM.min, ZOOM.max),
+  };
+}

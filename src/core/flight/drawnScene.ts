@@ -1,0 +1,61 @@
+import { RAD_PER_DEG } from '@core/geo/angles';
+import { CURVE_RAD_PER_M } from '@core/geo/elevationAngle';
+import { greatCircleM, trueBearingDeg } from '@core/geo/sphere';
+import type { Observer } from '@core/models/position';
+import type { Sighting } from '@core/models/sighting';
+import type { Skyline } from '@core/models/skyline';
+
+import { drawnAngleDeg, type FlightCamera } from './camera';
+
+/** Farther apart than this, what one place can see says little about the other. */
+export const SAME_VIEW_M = 2000;
+const LABEL_CANDIDATES = 2000;
+
+/** `elevationAngleDeg`, undone. */
+function seenHeightMslM(observer: Observer, angleDeg: number, distanceM: number): number {
+  return (
+    observer.eyeMslM + Math.tan(angleDeg * RAD_PER_DEG + distanceM * CURVE_RAD_PER_M) * distanceM
+  );
+}
+
+/** The best-ranked visible sightings of an observer, each turned to where the camera draws it. */
+export function drawnSightings(
+  sightings: readonly Sighting[],
+  observer: Observer,
+  camera: FlightCamera,
+): Sighting[] {
+  const drawn: Sighting[] = [];
+  if (greatCircleM(observer, camera) > SAME_VIEW_M) return drawn;
+  for (let i = 0; i < sightings.length && drawn.length < LABEL_CANDIDATES; i++) {
+    const seen = sightings[i]!;
+    if (!seen.visible) continue;
+    const { landmark, visible, rank } = seen;
+    const riseM = seenHeightMslM(observer, seen.elevationAngleDeg, seen.distanceM) - camera.eyeMslM;
+    const distanceM = greatCircleM(camera, landmark);
+    const bearingDeg = trueBearingDeg(camera, landmark);
+    drawn.push({
+      landmark,
+      visible,
+      rank,
+      distanceM,
+      bearingDeg,
+      elevationAngleDeg: drawnAngleDeg(riseM, distanceM),
+    });
+  }
+  return drawn;
+}
+
+/** An observer's skyline at the angles that the camera draws it, for the labels to stand on. */
+export function drawnSkyline(skyline: Skyline, observer: Observer, camera: FlightCamera): Skyline {
+  const layers = skyline.layers.map((layer) => ({
+    ...layer,
+    angleDeg: layer.angleDeg.map((angleDeg, i) => {
+      const distanceM = layer.distanceM[i]!;
+      return drawnAngleDeg(
+        seenHeightMslM(observer, angleDeg, distanceM) - camera.eyeMslM,
+        distanceM,
+      );
+    }),
+  }));
+  return { ...skyline, layers };
+}

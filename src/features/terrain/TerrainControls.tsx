@@ -1,0 +1,113 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { Text } from 'react-native-paper';
+
+import { KeepOut, type KeepOutZones } from '@features/horizon/keepOut';
+import { KindChips } from '@features/shell/KindChips';
+import { bearingText } from '@lib/format';
+import { useFlightCamera } from '@state/flightCamera';
+import { ActionButton } from '@ui/ActionButton';
+import { RoundButton } from '@ui/RoundButton';
+import { GUTTER, OVERLAY } from '@ui/theme';
+import { useIsWide } from '@ui/useIsWide';
+
+import { AltitudeCard } from './AltitudeCard';
+import { FlightPad } from './FlightPad';
+import { TerrainNotices } from './TerrainNotices';
+
+/** Below this the flight buttons would hide too much of the view to start open. */
+const ROOMY_HEIGHT = 600;
+
+function lookAround(): void {
+  const headingDeg = useFlightCamera.getState().camera?.headingDeg;
+  router.push(headingDeg === undefined ? '/look' : `/look?heading=${headingDeg.toFixed(1)}`);
+}
+
+function Heading(): ReactElement | null {
+  const { t } = useTranslation();
+  const bearing = useFlightCamera(({ camera }) => camera && bearingText(camera.headingDeg));
+  if (!bearing) return null;
+  return (
+    <Text variant="labelLarge" style={styles.heading}>
+      {t('terrain.facing', { bearing })}
+    </Text>
+  );
+}
+
+export function TerrainControls({ zones }: { zones: KeepOutZones }): ReactElement {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const isRoomy = useWindowDimensions().height > ROOMY_HEIGHT && isWide;
+  const [isPadOpen, setPadOpen] = useState(isRoomy);
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.layer]}>
+      <View style={[styles.row, styles.top]}>
+        <KeepOut zones={zones} style={styles.shrinks}>
+          <Heading />
+        </KeepOut>
+        <KeepOut zones={zones} style={styles.shrinks}>
+          <ActionButton
+            mode="contained"
+            icon="panorama-variant-outline"
+            label={t('screens.look')}
+            onPress={lookAround}
+          />
+        </KeepOut>
+      </View>
+      <View style={styles.notices}>
+        <KeepOut zones={zones} style={styles.noticeStack}>
+          <TerrainNotices />
+        </KeepOut>
+      </View>
+      <View style={[styles.row, styles.bottom]}>
+        <KeepOut zones={zones} style={styles.altitude}>
+          <AltitudeCard hint={isRoomy && Platform.OS === 'web' ? t('terrain.hint') : undefined} />
+          <RoundButton
+            icon="gamepad-outline"
+            label={t(isPadOpen ? 'terrain.hidePad' : 'terrain.showPad')}
+            active={isPadOpen}
+            onPress={() => setPadOpen(!isPadOpen)}
+          />
+        </KeepOut>
+        {isPadOpen && (
+          <KeepOut zones={zones} style={styles.pad}>
+            <FlightPad />
+          </KeepOut>
+        )}
+      </View>
+      <KeepOut zones={zones} style={styles.chips}>
+        <KindChips />
+      </KeepOut>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { pointerEvents: 'box-none' },
+  row: { flexDirection: 'row', gap: 8, paddingHorizontal: GUTTER, pointerEvents: 'box-none' },
+  top: { paddingTop: GUTTER, alignItems: 'center', justifyContent: 'space-between' },
+  shrinks: { flexShrink: 1 },
+  heading: {
+    paddingHorizontal: GUTTER,
+    paddingVertical: 8,
+    borderRadius: 12,
+    overflow: 'hidden',
+    color: OVERLAY.text,
+    backgroundColor: OVERLAY.fill,
+  },
+  notices: { flex: 1, padding: GUTTER, alignItems: 'center', pointerEvents: 'box-none' },
+  noticeStack: { gap: 8, maxWidth: '100%' },
+  bottom: { flexWrap: 'wrap-reverse', alignItems: 'flex-start' },
+  altitude: {
+    flexGrow: 1,
+    flexBasis: 280,
+    maxWidth: 440,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: 8,
+  },
+  pad: { marginLeft: 'auto' },
+  chips: { alignSelf: 'flex-start', maxWidth: '100%' },
+});

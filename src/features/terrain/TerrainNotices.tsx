@@ -1,0 +1,42 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFlight } from '@state/flight';
+import { retryLandscape, useLandscape } from '@state/landscape';
+import { retryScene, useScene } from '@state/scene';
+import { Notice } from '@ui/Notice';
+
+/** A shorter wait would only flash. */
+const PATIENCE_MS = 400;
+
+function Waiting(): ReactElement | null {
+  const { t } = useTranslation();
+  const [isLong, setLong] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setLong(true), PATIENCE_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isLong ? <Notice text={t('terrain.loading')} /> : null;
+}
+
+function retry(): void {
+  retryScene();
+  retryLandscape();
+}
+
+export function TerrainNotices(): ReactElement | null {
+  const { t } = useTranslation();
+  const isWaiting = useFlight((flight) => flight.isWaiting);
+  const reason = useLandscape((state) => state.failure);
+  const hasSceneFailed = useScene((scene) => scene.status === 'failed');
+  // The mesh reaches farther than the scene, so it can meet a damaged file that the scene does not.
+  if (reason && !hasSceneFailed) {
+    return (
+      <Notice
+        text={t('shell.dataFailed', { reason })}
+        action={{ label: t('common.retry'), onPress: retry }}
+      />
+    );
+  }
+  return isWaiting && !hasSceneFailed ? <Waiting /> : null;
+}

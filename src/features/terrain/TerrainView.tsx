@@ -1,0 +1,52 @@
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useTheme } from 'react-native-paper';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import type { SizePx } from '@core/view/projection';
+import { useKeepOut } from '@features/horizon/keepOut';
+import { startFlight } from '@state/flight';
+import { useFlightCamera } from '@state/flightCamera';
+import { TERRAIN_COLORS } from '@ui/theme';
+
+import { flightGestures } from './flightGestures';
+import { TerrainControls } from './TerrainControls';
+import { TerrainLabels } from './TerrainLabels';
+import { TerrainPicture } from './TerrainPicture';
+import { useDesktopInput } from './useDesktopInput';
+
+export function TerrainView({ size, onFail }: { size: SizePx; onFail: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const colors = TERRAIN_COLORS[useTheme().dark ? 'dark' : 'light'];
+  const reduceMotion = useReducedMotion();
+  const surface = useRef<View>(null);
+  const [keepOut, zones] = useKeepOut(surface);
+  const station = useFlightCamera((state) => state.station);
+  const isShiftHeld = useDesktopInput(surface);
+  const gestures = useMemo(() => flightGestures(isShiftHeld), [isShiftHeld]);
+
+  useEffect(() => startFlight(size, reduceMotion), [size, reduceMotion]);
+
+  return (
+    <View
+      ref={surface}
+      testID="terrain-view"
+      onLayout={zones.remeasure}
+      style={[styles.fill, { backgroundColor: colors.haze }]}
+    >
+      <GestureDetector gesture={gestures}>
+        <View collapsable={false} style={styles.fill}>
+          <View accessible role="img" aria-label={t('terrain.view')} style={styles.fill}>
+            <TerrainPicture colors={colors} onFail={onFail} />
+          </View>
+          {station && <TerrainLabels station={station} keepOut={keepOut} />}
+        </View>
+      </GestureDetector>
+      <TerrainControls zones={zones} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
