@@ -137,6 +137,7 @@ export const KIND_COLORS: Record<'onDark' | 'onLight', Record<LandmarkKind, stri
 export const MAP_COLORS = {
   light: { outside: '#CBD0D2', land: '#E8E8E3', border: '#6F776C' },
   dark: { outside: '#171B1E', land: '#323736', border: '#8E978A' },
+  stem: '#7A858C',
   viewpoint: '#1673D1',
   viewpointHalo: 'rgba(22, 115, 209, 0.28)',
 } as const;

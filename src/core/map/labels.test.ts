@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { thinLabels } from './labels';
 import { placeInWindow } from './mercator';
@@ -9,6 +9,7 @@ const RULES = {
   sizeOf: () => ({ width: 80, height: 44 }),
   footPx: 5,
   obstacles: [RAIL],
+  viewpoint: { lat: 0, lon: 0 },
   maxLabels: 80,
   selected: null,
 };
@@ -50,6 +51,11 @@ test('labels never overlap, and one is dropped only for a control or a better la
 test('the cap keeps the most prominent, and a label cut by the edge is left out', () => {
   const all = [at('low', 100, 100, 1), at('high', 100, 200, 9), at('cut', 10, 300, 99)];
   expect(ids(thinLabels(all, VIEW, { ...RULES, maxLabels: 1 }))).toEqual(['high']);
+});
+
+test('a label may stand on the viewpoint, but not cover it', () => {
+  const [here, below] = [at('here', 200, 300, 1), at('below', 200, 325, 99)];
+  expect(ids(thinLabels([here, below], VIEW, { ...RULES, viewpoint: here }))).toEqual(['here']);
 });
 
 test('the selected landmark beats a better one, is listed once, and only while in view', () => {

@@ -1,4 +1,5 @@
 import type { Landmark } from '@core/models/landmark';
+import type { LatLon } from '@core/models/position';
 
 import { pointInWindow, type MapWindow } from './mercator';
 
@@ -15,12 +16,16 @@ export interface LabelRules {
   footPx: number;
   /** Controls and marks that no label may touch. */
   obstacles: readonly PixelRect[];
+  /** A label may stand on it, but not cover it. */
+  viewpoint: LatLon;
   maxLabels: number;
   /** Labelled first, and wherever it lies in the window. */
   selected: Landmark | null;
 }
 
 const GAP_PX = 4;
+/** A landmark this near the viewpoint, or higher up the window, has its name clear of the mark. */
+const BESIDE_VIEWPOINT_PX = 6;
 
 function areApart(a: PixelRect, b: PixelRect): boolean {
   return (
@@ -35,11 +40,13 @@ function areApart(a: PixelRect, b: PixelRect): boolean {
 export function thinLabels(
   candidates: readonly Landmark[],
   view: MapWindow,
-  { sizeOf, footPx, obstacles, maxLabels, selected }: LabelRules,
+  { sizeOf, footPx, obstacles, viewpoint, maxLabels, selected }: LabelRules,
 ): Landmark[] {
   const ranked = [...candidates].sort(
     (a, b) => b.prominence - a.prominence || (a.id < b.id ? -1 : 1),
   );
+  const eye = pointInWindow(view, viewpoint);
+  const mark = { x: eye.xPx - 8, y: eye.yPx - 8, width: 16, height: 16 };
   const taken = [...obstacles];
   const kept: Landmark[] = [];
   for (const landmark of selected ? [selected, ...ranked] : ranked) {
@@ -50,7 +57,9 @@ export function thinLabels(
     const rect = { x: xPx - width / 2, y: yPx + footPx - height, width, height };
     const isWhole = rect.x >= 0 && rect.x + width <= view.widthPx && rect.y >= 0;
     const isFirstChoice = landmark === selected && kept.length === 0;
-    if (!isFirstChoice && !(isWhole && taken.every((other) => areApart(rect, other)))) continue;
+    const sparesMark = yPx < eye.yPx + BESIDE_VIEWPOINT_PX || areApart(rect, mark);
+    const fits = isWhole && sparesMark && taken.every((other) => areApart(rect, other));
+    if (!fits && !isFirstChoice) continue;
     taken.push(rect);
     kept.push(landmark);
   }

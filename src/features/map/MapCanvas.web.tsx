@@ -10,10 +10,22 @@ import {
 import { createPortal } from 'react-dom';
 
 import { wrap180 } from '@core/geo/angles';
+import { Glyph } from '@ui/Glyph';
+import { MAP_COLORS } from '@ui/theme';
 
 import type { MapCanvasProps, MapPin } from './canvasProps';
 import { mapStyle } from './mapStyle';
 import { createWebMap, watchLongPress } from './webMap';
+
+/** What the keyboard aims with. */
+const CENTRE_MARK = {
+  position: 'absolute',
+  top: '50%',
+  left: '50%',
+  display: 'flex',
+  margin: -10,
+  pointerEvents: 'none',
+} as const;
 
 function Pin({ map, pin }: { map: Map; pin: MapPin }): ReactElement {
   const element = useRef<HTMLDivElement>(null);
@@ -82,7 +94,14 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
       {map &&
         // Inside the map's own element, so that a drag or a scroll on a label moves the map.
         createPortal(
-          pins.map((pin) => <Pin key={pin.id} map={map} pin={pin} />),
+          <>
+            <div style={CENTRE_MARK}>
+              <Glyph name="plus" size={20} color={MAP_COLORS.stem} />
+            </div>
+            {pins.map((pin) => (
+              <Pin key={pin.id} map={map} pin={pin} />
+            ))}
+          </>,
           map.getCanvasContainer(),
         )}
     </div>

@@ -5,7 +5,7 @@ import type { Landmark } from '@core/models/landmark';
 import { openLandmarkSheet } from '@state/sheets';
 import { Glyph } from '@ui/Glyph';
 import { KIND_GLYPHS } from '@ui/KindIcon';
-import { FONT, KIND_COLORS, OVERLAY, TOUCH_TARGET } from '@ui/theme';
+import { FONT, KIND_COLORS, MAP_COLORS, OVERLAY, TOUCH_TARGET } from '@ui/theme';
 
 const TEXT_PX = 13;
 const LINE_PX = 18;
@@ -17,10 +17,15 @@ export const LABEL_FOOT_PX = DOT_PX / 2;
 
 /** Reckoned a little wide, since labels are placed before they are drawn. */
 export function labelSize(name: string, fontScale: number): { width: number; height: number } {
-  const wideLetters = name.replace(/[^A-Zmw]/g, '').length;
-  const textPx = (name.length * 0.53 + wideLetters * 0.22) * TEXT_PX * fontScale;
+  const count = (letters: RegExp): number => name.match(letters)?.length ?? 0;
+  const ems =
+    name.length * 0.59 +
+    count(/[A-Z]/g) * 0.12 +
+    count(/[mwMW]/g) * 0.27 -
+    count(/[ .'fijlrt]/g) * 0.22;
+  const textPx = ems * TEXT_PX * fontScale;
   return {
-    width: Math.min(MAX_WIDTH_PX, Math.ceil(textPx) + ICON_PX + 24),
+    width: Math.min(MAX_WIDTH_PX, Math.ceil(textPx) + ICON_PX + 22),
     height: TOUCH_TARGET + Math.max(0, Math.ceil(LINE_PX * (fontScale - 1))),
   };
 }
@@ -86,7 +91,7 @@ const styles = StyleSheet.create({
     color: OVERLAY.text,
   },
   selectedName: { color: OVERLAY.onSelected },
-  stem: { width: 2, height: 4, backgroundColor: OVERLAY.dimFill },
+  stem: { width: 2, height: 4, backgroundColor: MAP_COLORS.stem },
   dot: {
     width: DOT_PX,
     height: DOT_PX,

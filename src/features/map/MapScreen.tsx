@@ -1,20 +1,17 @@
 import { router } from 'expo-router';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import type { PixelRect } from '@core/map/labels';
 import { tileCoverage } from '@core/map/tiles';
 import { KindChips } from '@features/shell/KindChips';
 import { TabFrame } from '@features/shell/TabFrame';
 import { useIsShown } from '@features/shell/useIsShown';
 import { useDrawnAreas } from '@state/mapAreas';
-import { useScene } from '@state/scene';
 import { useViewpoint } from '@state/viewpoint';
 import { ActionButton } from '@ui/ActionButton';
 import { BlankState } from '@ui/BlankState';
-import { Glyph } from '@ui/Glyph';
 import { Notice } from '@ui/Notice';
 import { RoundButton } from '@ui/RoundButton';
 import { GUTTER, MAP_COLORS } from '@ui/theme';
@@ -22,10 +19,14 @@ import { GUTTER, MAP_COLORS } from '@ui/theme';
 import { LazyMapCanvas } from './LazyMapCanvas';
 import { MapButton } from './MapButton';
 import { moveViewpoint } from './moveViewpoint';
-import { TileNotes } from './TileNotes';
+import { GridKey, TileCredits } from './TileNotes';
 import { useCandidates } from './useCandidates';
+import { useControlRects } from './useControlRects';
 import { useMapWindow } from './useMapWindow';
 import { usePins } from './usePins';
+
+/** Under this height, as on a phone on its side, the rail lies flat. */
+const LOW_WINDOW_PX = 340;
 
 export function MapScreen(): ReactElement {
   const { t } = useTranslation();
@@ -34,15 +35,9 @@ export function MapScreen(): ReactElement {
   const shownView = useIsShown() ? view : null;
   const areas = useDrawnAreas();
   const { landmarks, failure, retry } = useCandidates(shownView);
-  const hasSceneFailed = useScene((scene) => scene.status === 'failed');
 
-  const [controls, setControls] = useState<Record<string, PixelRect>>({});
-  const obstacles = useMemo(() => Object.values(controls), [controls]);
-  const pins = usePins(shownView, landmarks, obstacles);
-  const measure =
-    (name: string) =>
-    ({ nativeEvent: { layout } }: LayoutChangeEvent): void =>
-      setControls((rects) => ({ ...rects, [name]: layout }));
+  const { rects, footPx, measure } = useControlRects(view);
+  const pins = usePins(shownView, landmarks, rects);
 
   const [hasFailed, setHasFailed] = useState(false);
   const onFail = useCallback(() => setHasFailed(true), []);
@@ -62,7 +57,8 @@ export function MapScreen(): ReactElement {
 
   const { centre, zoom } = view ?? target;
   const readyAreas = areas.filter((area) => area.state === 'ready');
-  const aboveChips = { bottom: controls.chips?.height ?? 0 };
+  const onFoot = { bottom: footPx };
+  const isLow = view !== null && view.heightPx < LOW_WINDOW_PX;
   const colors = MAP_COLORS[isDark ? 'dark' : 'light'];
   return (
     <TabFrame>
@@ -82,14 +78,17 @@ export function MapScreen(): ReactElement {
               onPress={() => router.push('/nearby')}
             />
           </View>
-          {failure && !hasSceneFailed && (
+          {failure && (
             <Notice
               text={t('shell.dataFailed', { reason: failure })}
               action={{ label: t('common.retry'), onPress: retry }}
             />
           )}
         </View>
-        <View onLayout={measure('rail')} style={[styles.over, styles.rail, aboveChips]}>
+        <View
+          onLayout={measure('rail')}
+          style={[styles.over, styles.rail, isLow && styles.lowRail, onFoot]}
+        >
           <RoundButton icon="plus" label={t('map.zoomIn')} onPress={() => goTo(centre, zoom + 1)} />
           <RoundButton
             icon="minus"
@@ -107,24 +106,17 @@ export function MapScreen(): ReactElement {
             onPress={() => moveViewpoint(centre)}
           />
         </View>
-        <View onLayout={measure('notes')} style={[styles.over, styles.notes, aboveChips]}>
-          {view && (
-            <TileNotes
-              showsGrid={tileCoverage(readyAreas, view) !== 'all'}
-              showsTiles={tileCoverage(areas, view) !== 'none'}
-            />
-          )}
+        <View onLayout={measure('key')} style={[styles.over, styles.key, onFoot]}>
+          {view && tileCoverage(readyAreas, view) !== 'all' && <GridKey />}
         </View>
-        <View onLayout={measure('chips')} style={[styles.over, styles.chips]}>
+        <View onLayout={measure('foot')} style={[styles.over, styles.foot]}>
           <KindChips />
+          {view && tileCoverage(areas, view) !== 'none' && <TileCredits />}
         </View>
         <LazyMapCanvas
           {...{ target, isDark, areas, pins, onSettle, onFail }}
           onLongPress={moveViewpoint}
         />
-        <View style={styles.centre}>
-          <Glyph name="plus" size={20} color={colors.border} />
-        </View>
       </View>
     </TabFrame>
   );
@@ -137,7 +129,7 @@ const styles = StyleSheet.create({
   searchRow: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, pointerEvents: 'box-none' },
   search: { flexGrow: 1 },
   rail: { right: GUTTER, gap: 8 },
-  notes: { left: GUTTER, maxWidth: '76%', gap: 4, alignItems: 'flex-start' },
-  chips: { left: 0, bottom: 0, maxWidth: '100%' },
-  centre: { position: 'absolute', top: '50%', left: '50%', margin: -10, pointerEvents: 'none' },
+  lowRail: { flexDirection: 'row' },
+  key: { left: GUTTER, maxWidth: '70%' },
+  foot: { left: 0, bottom: 0, maxWidth: '100%' },
 });

@@ -1,11 +1,11 @@
 import { Link } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 
 import { Glyph } from '@ui/Glyph';
-import { TOUCH_TARGET } from '@ui/theme';
+import { GUTTER, TOUCH_TARGET } from '@ui/theme';
 
 const CREDITS = [
   ['mapbox', 'https://www.mapbox.com/about/maps/'],
@@ -13,54 +13,61 @@ const CREDITS = [
   ['improve', 'https://www.mapbox.com/map-feedback/'],
 ] as const;
 
-interface Props {
-  showsGrid: boolean;
-  showsTiles: boolean;
-}
-
-/** The key to the grey grid, and the credits that Mapbox asks for with its tiles. */
-export function TileNotes({ showsGrid, showsTiles }: Props): ReactElement {
+/** Says what the grey grid means. */
+export function GridKey(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const plate = [
-    styles.plate,
-    { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
-  ];
   return (
-    <>
-      {showsGrid && (
-        <View style={[plate, styles.key]}>
-          <Glyph name="grid" size={16} color={colors.onSurfaceVariant} />
-          <Text variant="bodyMedium" style={styles.keyText}>
-            {t('map.notDownloaded')}
-          </Text>
-        </View>
-      )}
-      {showsTiles && (
-        <View style={[plate, styles.credits]}>
-          {CREDITS.map(([name, href]) => (
-            <Link key={name} href={href} target="_blank" rel="noreferrer" style={styles.link}>
-              <Text variant="bodySmall">{t(`map.credits.${name}`)}</Text>
-            </Link>
-          ))}
-        </View>
-      )}
-    </>
+    <View
+      style={[styles.key, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }]}
+    >
+      <Glyph name="grid" size={16} color={colors.onSurfaceVariant} />
+      <Text variant="bodyMedium" style={styles.keyText}>
+        {t('map.notDownloaded')}
+      </Text>
+    </View>
+  );
+}
+
+/** The credits that Mapbox asks for with its tiles. */
+export function TileCredits(): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <View style={styles.credits}>
+      {CREDITS.map(([name, href]) => (
+        <Link key={name} href={href} target="_blank" rel="noreferrer" asChild>
+          <Pressable style={styles.link}>
+            <Text variant="bodySmall" style={[styles.credit, { backgroundColor: colors.surface }]}>
+              {t(`map.credits.${name}`)}
+            </Text>
+          </Pressable>
+        </Link>
+      ))}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  plate: {
-    maxWidth: '100%',
+  key: {
     flexDirection: 'row',
     alignItems: 'center',
-    columnGap: 8,
+    gap: 8,
     paddingHorizontal: 10,
+    paddingVertical: 4,
     borderRadius: 10,
     borderWidth: 1,
+    pointerEvents: 'none',
   },
-  key: { paddingVertical: 4, pointerEvents: 'none' },
   keyText: { flexShrink: 1 },
-  credits: { flexWrap: 'wrap' },
-  link: { minHeight: TOUCH_TARGET, paddingVertical: 13 },
+  credits: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 2,
+    marginTop: -8,
+    paddingHorizontal: GUTTER,
+    pointerEvents: 'box-none',
+  },
+  link: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  credit: { paddingHorizontal: 4, borderRadius: 4 },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { MAP_COLORS, OVERLAY } from '@ui/theme';
 
-export const VIEWPOINT_MARK_PX = 32;
+export const VIEWPOINT_MARK_PX = 28;
 
 export function ViewpointMark(): ReactElement {
   const { t } = useTranslation();
@@ -25,9 +25,9 @@ const styles = StyleSheet.create({
     backgroundColor: MAP_COLORS.viewpointHalo,
   },
   dot: {
-    width: 18,
-    height: 18,
-    borderRadius: 9,
+    width: 16,
+    height: 16,
+    borderRadius: 8,
     borderWidth: 3,
     borderColor: OVERLAY.line,
     backgroundColor: MAP_COLORS.viewpoint,

@@ -5,11 +5,12 @@ import type { MapWindow } from '@core/map/mercator';
 import type { Landmark } from '@core/models/landmark';
 import { runJob } from '@core/work/job';
 import { loadPack } from '@data/pack';
+import { retryScene, useScene } from '@state/scene';
 import { useSettings } from '@state/settings';
 
 interface Candidates {
   landmarks: readonly Landmark[];
-  /** Why the data could not be read. */
+  /** Why the data could not be read, unless the scene already says so. */
   failure: string | null;
   retry: () => void;
 }
@@ -19,6 +20,8 @@ export function useCandidates(view: MapWindow | null): Candidates {
   const kinds = useSettings((settings) => settings.kinds);
   const [found, setFound] = useState<Omit<Candidates, 'retry'>>({ landmarks: [], failure: null });
   const [attempt, setAttempt] = useState(0);
+  // The scene's own retry should bring the labels back too.
+  const hasSceneFailed = useScene((scene) => scene.status === 'failed');
 
   useEffect(() => {
     if (!view) return;
@@ -32,7 +35,11 @@ export function useCandidates(view: MapWindow | null): Candidates {
     return () => {
       isDropped = true;
     };
-  }, [view, kinds, attempt]);
+  }, [view, kinds, attempt, hasSceneFailed]);
 
-  return { ...found, retry: () => setAttempt(attempt + 1) };
+  const retry = (): void => {
+    retryScene();
+    setAttempt(attempt + 1);
+  };
+  return { ...found, failure: hasSceneFailed ? null : found.failure, retry };
 }

@@ -14,7 +14,7 @@ import type { MapPin } from './canvasProps';
 import { LABEL_FOOT_PX, MapLabel, labelSize } from './MapLabel';
 import { VIEWPOINT_MARK_PX, ViewpointMark } from './ViewpointMark';
 
-/** The viewpoint's mark, and the labels that fit, best first. */
+/** The labels that fit, best first, and the viewpoint's mark over them. */
 export function usePins(
   view: MapWindow | null,
   candidates: readonly Landmark[],
@@ -28,9 +28,9 @@ export function usePins(
   const labelled = useMemo(() => {
     if (!view) return [];
     const sizeOf = ({ name }: Landmark): ReturnType<typeof labelSize> => labelSize(name, fontScale);
-    const rules = { sizeOf, footPx: LABEL_FOOT_PX, obstacles, maxLabels, selected };
+    const rules = { sizeOf, footPx: LABEL_FOOT_PX, obstacles, viewpoint, maxLabels, selected };
     return thinLabels(candidates, view, rules);
-  }, [view, candidates, obstacles, maxLabels, selected, fontScale]);
+  }, [view, candidates, obstacles, viewpoint, maxLabels, selected, fontScale]);
 
   const labels = labelled.map((landmark) => {
     const distanceM = greatCircleM(viewpoint, landmark);
@@ -46,6 +46,5 @@ export function usePins(
     };
   });
   const mark = { id: 'viewpoint', place: viewpoint, footPx: VIEWPOINT_MARK_PX / 2 };
-  // The mark comes first, so that it lies under the label of a landmark at the viewpoint.
-  return view ? [{ ...mark, view: <ViewpointMark /> }, ...labels] : [];
+  return view ? [...labels, { ...mark, view: <ViewpointMark /> }] : [];
 }

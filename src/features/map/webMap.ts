@@ -39,7 +39,8 @@ export function createWebMap(options: Pick<MapOptions, 'container' | 'style'>): 
   const grid = new Image();
   grid.src = Asset.fromModule(GRID_IMAGE.source).uri;
   map.on('style.load', () => {
-    const add = (): unknown => map.style && map.addImage(GRID_IMAGE.name, grid);
+    const add = (): unknown =>
+      map.style && !map.hasImage(GRID_IMAGE.name) && map.addImage(GRID_IMAGE.name, grid);
     if (grid.complete) add();
     else grid.onload = add;
   });

@@ -5,6 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { useStoredState } from '@features/saved/useStoredState';
 import { ViewpointLinks } from '@features/viewpoint/ViewpointLinks';
+import { storeAppAfterFirstScene } from '@state/offline';
 import { startScene } from '@state/scene';
 import { FONT_ASSETS } from '@ui/fonts';
 
@@ -15,6 +16,7 @@ export function AppRoot(): ReactElement {
   const animation = useReducedMotion() ? 'none' : 'default';
   const isRestored = useStoredState();
   useEffect(() => (isRestored ? startScene() : undefined), [isRestored]);
+  useEffect(() => storeAppAfterFirstScene(), []);
   const isReady = isRestored && (fontsLoaded || fontError !== null);
   return (
     <>
