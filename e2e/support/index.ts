@@ -1,6 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
 
+import { openPackFolder } from '../../scripts/packFolder';
 import { fakeCamera, fakeCompass, fakeGps, permissionSwitch } from './devices';
 
 export { expect };
@@ -26,7 +27,6 @@ export const test = base.extend({
   packEdition: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern
     async ({}, provide) => {
-      const { openPackFolder } = await import('../../scripts/packFolder');
       await provide((await openPackFolder()).info.edition);
     },
     { scope: 'worker' },
