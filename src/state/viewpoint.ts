@@ -80,14 +80,9 @@ export function setManualViewpoint(
   );
 }
 
-/** A peak's listed height is truer than the grid's, so the viewer is put there. */
-export function standOnLandmark({ lat, lon, kind, elevationM }: Landmark): void {
-  const isOnSummit = kind === 'peak' && elevationM !== null;
-  setManualViewpoint(
-    isOnSummit
-      ? { lat, lon, altitudeM: elevationM, altitudeRef: 'msl' }
-      : { lat, lon, altitudeM: 0, altitudeRef: 'agl' },
-  );
+/** The pack's terrain is raised to each listed summit, so the ground at a peak is its top. */
+export function standOnLandmark({ lat, lon }: Landmark): void {
+  setManualViewpoint({ lat, lon, altitudeM: 0, altitudeRef: 'agl' });
 }
 
 /** The viewpoint moves when the first fix comes. May prompt for permission. */

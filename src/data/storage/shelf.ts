@@ -7,6 +7,8 @@ import { oneAtATime } from '@core/work/oneAtATime';
 import { onOtherTabWrite } from './otherTabs';
 
 const ROOT = 'landmarks/';
+/** Records checked between two reads, which is when a phone's screen gets a turn. */
+const BATCH = 100;
 
 export class NewerRecordError extends Error {}
 
@@ -34,10 +36,12 @@ export function openShelf<T>(
   async function readAll(): Promise<Map<string, Unwrapped<T>>> {
     const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
     const records = new Map<string, Unwrapped<T>>();
-    for (const [key, json] of keys.length > 0 ? await AsyncStorage.multiGet(keys) : []) {
-      const name = key.slice(prefix.length);
-      const check = checkFor(name);
-      if (check && json !== null) records.set(name, unwrapRecord(key, json, check));
+    for (let start = 0; start < keys.length; start += BATCH) {
+      for (const [key, json] of await AsyncStorage.multiGet(keys.slice(start, start + BATCH))) {
+        const name = key.slice(prefix.length);
+        const check = checkFor(name);
+        if (check && json !== null) records.set(name, unwrapRecord(key, json, check));
+      }
     }
     return records;
   }

@@ -8,7 +8,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { heightText, latLonText } from '@lib/format';
 import { useScene } from '@state/scene';
 import { useSettings } from '@state/settings';
-import { openViewpointSheet } from '@state/sheets';
+import { closeSheet, openViewpointSheet } from '@state/sheets';
 import { useViewpoint } from '@state/viewpoint';
 import { BarButton } from '@ui/BarButton';
 import { Glyph } from '@ui/Glyph';
@@ -27,6 +27,11 @@ function useMode(): keyof typeof GLYPHS {
     if (active.mode === 'gps') return location === 'fixed' ? 'gps' : 'lastFix';
     return location === 'waiting' ? 'seeking' : location === 'unavailable' ? 'noSignal' : 'manual';
   });
+}
+
+function openPage(path: '/search' | '/settings'): void {
+  closeSheet();
+  router.navigate(path);
 }
 
 export function ViewpointBar(): ReactElement {
@@ -54,18 +59,15 @@ export function ViewpointBar(): ReactElement {
         <Glyph name={GLYPHS[mode]} size={22} color={colors.primary} />
         <View style={styles.texts}>
           <Text variant="labelLarge">{modeText}</Text>
-          <Text variant="bodyMedium">{place}</Text>
+          <Text variant="bodyMedium">{coordinates}</Text>
+          {altitude && <Text variant="labelLarge">{altitude}</Text>}
         </View>
       </Pressable>
-      <BarButton
-        icon="magnify"
-        label={t('screens.search')}
-        onPress={() => router.navigate('/search')}
-      />
+      <BarButton icon="magnify" label={t('screens.search')} onPress={() => openPage('/search')} />
       <BarButton
         icon="cog-outline"
         label={t('screens.settings')}
-        onPress={() => router.navigate('/settings')}
+        onPress={() => openPage('/settings')}
       />
     </SafeAreaView>
   );
@@ -83,5 +85,5 @@ const styles = StyleSheet.create({
     outlineOffset: -2,
   },
   pressed: { opacity: 0.7 },
-  texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
+  texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
 });

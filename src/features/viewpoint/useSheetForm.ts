@@ -1,12 +1,6 @@
 import { create } from 'zustand';
 
-import { clamp } from '@core/geo/angles';
-import {
-  MAX_ALTITUDE_M,
-  type ActiveViewpoint,
-  type Observer,
-  type Position,
-} from '@core/models/position';
+import type { ActiveViewpoint, LatLon, Observer, Position } from '@core/models/position';
 import { useScene } from '@state/scene';
 import { useSettings } from '@state/settings';
 import { useViewpoint } from '@state/viewpoint';
@@ -19,13 +13,17 @@ const AIRBORNE_M = 150;
 /** Outside the sheet, so typed text outlasts a change of tab or a tap on a label. */
 const useDraft = create<{ draft: Draft; base: Position | null }>(() => ({ draft: {}, base: null }));
 
-/** A receiver's raw altitude may be junk, and suits no other place that is typed over it. */
+function onGround({ lat, lon }: LatLon): Position {
+  return { lat, lon, altitudeM: 0, altitudeRef: 'agl' };
+}
+
+/** A receiver's altitude may be junk, so the form shows the one that the scene has settled on. */
 function editable(active: ActiveViewpoint, observer: Observer | null): Position {
   if (active.mode === 'manual') return active;
-  const { lat, lon } = active;
-  return observer && observer.altitudeMslM - observer.groundElevationM > AIRBORNE_M
-    ? { lat, lon, altitudeM: clamp(observer.altitudeMslM, 0, MAX_ALTITUDE_M), altitudeRef: 'msl' }
-    : { lat, lon, altitudeM: 0, altitudeRef: 'agl' };
+  if (!observer || active.altitudeRef === 'agl' || observer.altitudeMslM < 0) {
+    return onGround(active);
+  }
+  return { ...active, altitudeM: observer.altitudeMslM };
 }
 
 export function clearDraft(): void {
@@ -43,9 +41,18 @@ export function useSheetForm(): { form: Form; change: (change: Draft) => void } 
     form: readForm(shown, draft, units),
     change(change) {
       const next = { ...draft, ...change };
-      const { isChanged } = readForm(shown, next, units);
-      const { unit } = next;
-      useDraft.setState(isChanged ? { draft: next, base: shown } : { draft: { unit }, base: null });
+      // A height measured on this ground would float over, or lie under, another place.
+      const isLeavingGround =
+        base === null &&
+        active.mode === 'gps' &&
+        ('lat' in change || 'lon' in change) &&
+        (!observer || observer.altitudeMslM - observer.groundElevationM < AIRBORNE_M);
+      const held = isLeavingGround ? onGround(shown) : shown;
+      useDraft.setState(
+        readForm(held, next, units).isChanged
+          ? { draft: next, base: held }
+          : { draft: { unit: next.unit }, base: null },
+      );
     },
   };
 }
