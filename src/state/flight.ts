@@ -11,10 +11,9 @@ import {
   type Steering,
 } from '@core/flight/course';
 import { SAME_VIEW_M } from '@core/flight/drawnScene';
-import { clamp } from '@core/geo/angles';
 import { greatCircleM } from '@core/geo/sphere';
 import { groundInM } from '@core/mesh/landscape';
-import { MAX_ALTITUDE_M, type Position } from '@core/models/position';
+import type { Position } from '@core/models/position';
 import type { SizePx } from '@core/view/projection';
 
 import { moveCamera, stowCamera, useFlightCamera, type CameraMove } from './flightCamera';
@@ -138,6 +137,8 @@ export function startFlight(size: SizePx, reduceMotion: boolean): () => void {
 function flyTo(position: Position): void {
   course = { ...course, position };
   reportTimer ??= setTimeout(reportFlight, REPORT_MS);
+  // At once, or the next fix would pull the camera back.
+  if (useViewpoint.getState().wantsGps) reportFlight();
 }
 
 /** Turning, tilting and zooming leave the viewpoint alone; moving makes it a manual one. */
@@ -159,7 +160,6 @@ export function steerFlight(steering: Steering): void {
 }
 
 export function setFlightAltitude(aboveGroundM: number): void {
-  const altitudeM = clamp(Math.round(aboveGroundM), 0, MAX_ALTITUDE_M);
-  flyTo({ ...course.position, altitudeM, altitudeRef: 'agl' });
+  flyTo({ ...course.position, altitudeM: aboveGroundM, altitudeRef: 'agl' });
   fly('follow');
 }

@@ -45,17 +45,19 @@ export function drawnSightings(
   return drawn;
 }
 
-/** An observer's skyline at the angles that the camera draws it, for the labels to stand on. */
+/** An observer's outline against the sky, as the camera draws it, for the labels to stand on. */
 export function drawnSkyline(skyline: Skyline, observer: Observer, camera: FlightCamera): Skyline {
-  const layers = skyline.layers.map((layer) => ({
-    ...layer,
-    angleDeg: layer.angleDeg.map((angleDeg, i) => {
-      const distanceM = layer.distanceM[i]!;
-      return drawnAngleDeg(
-        seenHeightMslM(observer, angleDeg, distanceM) - camera.eyeMslM,
-        distanceM,
-      );
-    }),
-  }));
-  return { ...skyline, layers };
+  const { layers } = skyline;
+  const count = layers[0]?.angleDeg.length ?? 0;
+  const angleDeg = new Float32Array(count);
+  const distanceM = new Float32Array(count);
+  for (let i = 0; i < count; i++) {
+    let top = layers[0]!;
+    for (let j = 1; j < layers.length; j++)
+      if (layers[j]!.angleDeg[i]! > top.angleDeg[i]!) top = layers[j]!;
+    distanceM[i] = top.distanceM[i]!;
+    const riseM = seenHeightMslM(observer, top.angleDeg[i]!, distanceM[i]!) - camera.eyeMslM;
+    angleDeg[i] = drawnAngleDeg(riseM, distanceM[i]!);
+  }
+  return { ...skyline, layers: [{ angleDeg, distanceM, isCrest: new Uint8Array(count).fill(1) }] };
 }

@@ -2,8 +2,6 @@ import { Component, Suspense, lazy, type ReactNode } from 'react';
 
 import type { TerrainColors } from '@ui/theme';
 
-const TerrainCanvas = lazy(() => import('./TerrainCanvas'));
-
 interface Props {
   colors: TerrainColors;
   /** There is no GL, its code did not load, or its context keeps being lost. */
@@ -16,6 +14,8 @@ const RELAPSE_MS = 3000;
 /** The 3D picture, loaded on demand and started again on a new surface when its context is lost. */
 export class TerrainPicture extends Component<Props, { losses: number; hasFailed: boolean }> {
   override state = { losses: 0, hasFailed: false };
+  // One for each mount: `lazy` remembers a failed load, which would defeat a retry.
+  private Canvas = lazy(() => import('./TerrainCanvas'));
   private lastLossMs = -Infinity;
 
   static getDerivedStateFromError(): { hasFailed: boolean } {
@@ -36,7 +36,7 @@ export class TerrainPicture extends Component<Props, { losses: number; hasFailed
     if (this.state.hasFailed) return null;
     return (
       <Suspense>
-        <TerrainCanvas
+        <this.Canvas
           key={this.state.losses}
           colors={this.props.colors}
           onContextLost={this.recover}

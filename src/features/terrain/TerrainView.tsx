@@ -22,7 +22,8 @@ export function TerrainView({ size, onFail }: { size: SizePx; onFail: () => void
   const colors = TERRAIN_COLORS[useTheme().dark ? 'dark' : 'light'];
   const reduceMotion = useReducedMotion();
   const surface = useRef<View>(null);
-  const [keepOut, zones] = useKeepOut(surface);
+  const frame = useRef<View>(null);
+  const [keepOut, zones] = useKeepOut(frame);
   const station = useFlightCamera((state) => state.station);
   const isShiftHeld = useDesktopInput(surface);
   const gestures = useMemo(() => flightGestures(isShiftHeld), [isShiftHeld]);
@@ -31,13 +32,13 @@ export function TerrainView({ size, onFail }: { size: SizePx; onFail: () => void
 
   return (
     <View
-      ref={surface}
+      ref={frame}
       testID="terrain-view"
       onLayout={zones.remeasure}
       style={[styles.fill, { backgroundColor: colors.haze }]}
     >
       <GestureDetector gesture={gestures}>
-        <View collapsable={false} style={styles.fill}>
+        <View ref={surface} collapsable={false} style={styles.fill}>
           <View accessible role="img" aria-label={t('terrain.view')} style={styles.fill}>
             <TerrainPicture colors={colors} onFail={onFail} />
           </View>

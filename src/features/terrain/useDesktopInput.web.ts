@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef, type RefObject } from 'react';
 import type { View } from 'react-native';
 
-import { setFlightAltitude, steerFlight, useFlight } from '@state/flight';
+import { steerFlight } from '@state/flight';
 import { useSheets } from '@state/sheets';
 
 import { STEPS, type Step } from './steps';
@@ -16,17 +16,14 @@ const KEY_STEPS: Record<string, [Step, Step]> = {
   '=': ['zoomIn', 'zoomIn'],
   '-': ['zoomOut', 'zoomOut'],
 };
-const KEY_CLIMBS_M: Record<string, number> = { PageUp: 500, PageDown: -500 };
 const WHEEL_PX_PER_DOUBLING = 400;
 
 function onKey(event: KeyboardEvent): void {
   const isForOthers = event.ctrlKey || event.metaKey || event.altKey || event.defaultPrevented;
   if (isForOthers || useSheets.getState().open || event.target instanceof HTMLInputElement) return;
   const step = KEY_STEPS[event.key]?.[Number(event.shiftKey)];
-  const climbM = KEY_CLIMBS_M[event.key];
-  if (step) steerFlight(STEPS[step]);
-  else if (climbM) setFlightAltitude(useFlight.getState().aboveGroundM + climbM);
-  else return;
+  if (!step) return;
+  steerFlight(STEPS[step]);
   event.preventDefault();
 }
 
