@@ -1,1 +1,1 @@
-export { MapScreen as default } from '@features/map/MapScreen';
+export { MapTab as default } from '@features/map/MapTab';

@@ -10,7 +10,7 @@ jest.mock('@maplibre/maplibre-react-native', () => ({
   Marker: 'Marker',
   Images: 'Images',
   Camera: function Camera({ ref }) {
-    require('react').useImperativeHandle(ref, () => ({ jumpTo: mockJumpTo }));
+    jest.requireActual('react').useImperativeHandle(ref, () => ({ jumpTo: mockJumpTo }));
     return null;
   },
   LogManager: { onLog() {} },
