@@ -8,10 +8,6 @@ import { openPack, type Pack } from '@core/pack/reader';
 
 export const PACK_FOLDER = resolve(__dirname, '../assets/pack');
 
-export function hasPack(folder: string = PACK_FOLDER): boolean {
-  return existsSync(join(folder, MANIFEST_FILE));
-}
-
 export function openPackFolder(folder: string = PACK_FOLDER): Promise<Pack> {
   return openPack(async (name) => {
     const path = join(folder, name);
@@ -20,14 +16,19 @@ export function openPackFolder(folder: string = PACK_FOLDER): Promise<Pack> {
   });
 }
 
+/** A file that shows the folder to be something other than a pack, whole or broken. */
+function strangerAmong(names: string[], folder: string): string | undefined {
+  const isPack = folder === PACK_FOLDER || names.includes(MANIFEST_FILE);
+  return names.find((name) => name !== '.DS_Store' && !(isPack && name.endsWith('.bin')));
+}
+
 /** Writes beside the folder and then swaps, so a failed build leaves the last pack in place. */
 export async function savePackFolder(
   files: ReadonlyMap<string, Uint8Array>,
   folder: string = PACK_FOLDER,
 ): Promise<void> {
   const target = resolve(folder);
-  const present = existsSync(target) ? await readdir(target) : [];
-  const stranger = present.find((name) => !name.endsWith('.bin') && !name.startsWith('.'));
+  const stranger = strangerAmong(existsSync(target) ? await readdir(target) : [], target);
   if (stranger) throw new Error(`${target} holds ${stranger}, so it cannot be replaced by a pack.`);
 
   const fresh = `${target}.new-${process.pid}`;

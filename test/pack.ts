@@ -1,4 +1,6 @@
+import { travel } from '@core/geo/sphere';
 import { LANDMARK_KINDS, type Landmark } from '@core/models/landmark';
+import type { LatLon } from '@core/models/position';
 import { coverageEntry } from '@core/pack/coverage';
 import { landmarkEntries } from '@core/pack/landmarkCells';
 import { PackError } from '@core/pack/packError';
@@ -12,6 +14,22 @@ export function testLandmark(fields: Partial<Landmark> = {}): Landmark {
   const sourceId = id.slice(id.indexOf(':') + 1);
   const usual = { kind: 'peak', elevationM: null, heightM: null, state: 'CO' } as const;
   return { id, name, lat, lon, sourceId, prominence: 100, ...usual, ...fields };
+}
+
+/** Landmarks of all kinds and prominences over a disc; the same ones on every call. */
+export function scatterLandmarks(count: number, centre: LatLon, radiusM: number): Landmark[] {
+  let seed = count;
+  const random = () => (seed = (seed * 48_271) % 0x7fff_ffff) / 0x7fff_ffff;
+  return Array.from({ length: count }, (_, at) => {
+    const { lat, lon } = travel(centre, random() * 360, Math.sqrt(random()) * radiusM);
+    return testLandmark({
+      name: `Place ${at}`,
+      kind: LANDMARK_KINDS[at % LANDMARK_KINDS.length],
+      lat: Number(lat.toFixed(6)),
+      lon: Number(lon.toFixed(6)),
+      prominence: Math.floor(random() ** 3 * 256),
+    });
+  });
 }
 
 export function packFiles(entries: PackEntry[], landmarks: Landmark[] = []) {

@@ -3,6 +3,7 @@ import { LANDMARK_KINDS, type Landmark, type LandmarkKind } from '@core/models/l
 import type { LatLon } from '@core/models/position';
 import {
   BOUND_UNITS_PER_DEG,
+  expectCells,
   readCell,
   readCellTable,
   type CellTable,
@@ -25,6 +26,10 @@ export function* landmarksOfNearCell(
 /** Every landmark within the radius, in no set order. */
 export function* landmarksWithin(pack: Pack, centre: LatLon, radiusM: number): Job<Landmark[]> {
   const cells = cellsInCircle(yield* readCellTable(pack), centre, radiusM);
+  expectCells(
+    pack,
+    cells.map(({ cell }) => cell),
+  );
   const found: Landmark[] = [];
   for (const near of cells) {
     const landmarks = yield* landmarksOfNearCell(pack, near, centre, radiusM);

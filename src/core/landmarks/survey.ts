@@ -3,7 +3,7 @@ import type { ActiveViewpoint, Observer } from '@core/models/position';
 import type { Sighting } from '@core/models/sighting';
 import type { Skyline } from '@core/models/skyline';
 import { isCovered } from '@core/pack/coverage';
-import { cellKey, readCellTable, type CellTable } from '@core/pack/landmarkCells';
+import { expectCells, readCellTable, type CellTable } from '@core/pack/landmarkCells';
 import type { Pack } from '@core/pack/reader';
 import { traceSkyline } from '@core/terrain/skyline';
 import type { Job } from '@core/work/job';
@@ -32,8 +32,13 @@ export interface SurveyRequest {
   earlier?: Survey;
 }
 
-/** Enough for the best 40 labels to be among them. */
-const FIRST_ROUND = 1000;
+/** Leaves room within a frame for one more piece to inflate, or for a garbage collection. */
+export const SURVEY_SLICE_MS = 5;
+
+/** The first round takes this many of the best cells, and all that come close. */
+const FIRST_CELLS = 6;
+/** On level ground little can be seen beyond this, so small places here win the labels. */
+const CLOSE_BY_M = 8_000;
 const ROUND_GROWTH = 5;
 const STEP_LANDMARKS = 16;
 const STEP_CARRIED = 2048;
@@ -42,9 +47,14 @@ const STEP_CARRIED = 2048;
 export function* surveyFrom(pack: Pack, request: SurveyRequest): Job<Survey> {
   const { viewpoint, radiusM, onProgress, earlier } = request;
   const table = yield* readCellTable(pack);
-  const cells = mostPromisingFirst(table, cellsInCircle(table, viewpoint, radiusM));
+  const inCircle = cellsInCircle(table, viewpoint, radiusM);
   yield;
-  pack.prefetch(cells.map(({ cell }) => cellKey(cell)));
+  const [firstRound = [], ...laterRounds] = planRounds(table, inCircle);
+  yield;
+  expectCells(
+    pack,
+    firstRound.concat(...laterRounds).map(({ cell }) => cell),
+  );
   // The skyline must match the real one, so the terrain reaches far whatever the radius.
   const vantage = yield* takeVantage(pack, viewpoint, MAX_RADIUS_M);
   const { observer, relief } = vantage;
@@ -52,18 +62,16 @@ export function* surveyFrom(pack: Pack, request: SurveyRequest): Job<Survey> {
   const partial = { observer, outsideCoverage, isComplete: false };
 
   let sightings: readonly Sighting[] = [];
-  let next = 0;
-  function* sightUpTo(count: number): Job<void> {
+  function* sightRound(cells: NearCell[]): Job<void> {
     const lists: Sighting[][] = [];
-    for (let done = sightings.length; done < count && next < cells.length; next++) {
-      const landmarks = yield* landmarksOfNearCell(pack, cells[next]!, viewpoint, radiusM);
+    for (const near of cells) {
+      const landmarks = yield* landmarksOfNearCell(pack, near, viewpoint, radiusM);
       lists.push(yield* sightAll(vantage, landmarks));
-      done += landmarks.length;
     }
     sightings = yield* mergeRanked([sightings, yield* mergeRanked(lists)]);
   }
 
-  yield* sightUpTo(FIRST_ROUND);
+  yield* sightRound(firstRound);
   onProgress?.({
     ...partial,
     sightings: earlier ? yield* overlay(sightings, earlier.sightings, radiusM) : sightings,
@@ -71,30 +79,42 @@ export function* surveyFrom(pack: Pack, request: SurveyRequest): Job<Survey> {
   });
   yield;
   const skyline = yield* traceSkyline(relief, observer, MAX_RADIUS_M);
-  while (next < cells.length) {
+  for (const round of laterRounds) {
     // An earlier survey that got this far fills in better than these rounds would.
     if (!earlier?.skyline) onProgress?.({ ...partial, sightings, skyline });
     yield;
-    yield* sightUpTo(sightings.length * ROUND_GROWTH);
+    yield* sightRound(round);
   }
   return { ...partial, sightings, skyline, isComplete: true };
 }
 
-/** By the best rank that each cell could hold. */
-function mostPromisingFirst(table: CellTable, cells: NearCell[]): NearCell[] {
-  const promiseOf = ({ cell, nearestM }: NearCell): number =>
-    LANDMARK_KINDS.reduce((best, kind, index) => {
-      const prominence = table.topProminence[cell * LANDMARK_KINDS.length + index]!;
-      return prominence < 0 ? best : Math.max(best, rankOf(kind, prominence, nearestM, 0));
-    }, -Infinity);
-  return cells
-    .map((near) => ({ near, promise: promiseOf(near) }))
-    .sort((a, b) => b.promise - a.promise)
+/** The cells in rounds of growing size, the most promising first. */
+function planRounds(table: CellTable, cells: NearCell[]): NearCell[][] {
+  const ordered = cells
+    .map((near) => ({ near, rank: bestRankIn(table, near) }))
+    .sort((a, b) => b.rank - a.rank)
     .map(({ near }) => near);
+  const isFirst = (near: NearCell, at: number): boolean =>
+    at < FIRST_CELLS || near.nearestM <= CLOSE_BY_M;
+  const rounds = [ordered.filter(isFirst)];
+  const rest = ordered.filter((near, at) => !isFirst(near, at));
+  while (rest.length > 0) rounds.push(rest.splice(0, FIRST_CELLS * ROUND_GROWTH ** rounds.length));
+  return rounds;
+}
+
+function bestRankIn({ topProminence }: CellTable, { cell, nearestM }: NearCell): number {
+  let best = -Infinity;
+  for (let kind = 0; kind < LANDMARK_KINDS.length; kind++) {
+    const prominence = topProminence[cell * LANDMARK_KINDS.length + kind]!;
+    if (prominence >= 0)
+      best = Math.max(best, rankOf(LANDMARK_KINDS[kind]!, prominence, nearestM, 0));
+  }
+  return best;
 }
 
 function* sightAll(vantage: Vantage, landmarks: readonly Landmark[]): Job<Sighting[]> {
   const sightings: Sighting[] = [];
+  yield;
   for (let at = 0; at < landmarks.length; at++) {
     sightings.push(sightingOf(vantage, landmarks[at]!, vantage.relief));
     if (at % STEP_LANDMARKS === STEP_LANDMARKS - 1) yield;

@@ -3,7 +3,7 @@ import type { ActiveViewpoint } from '@core/models/position';
 import type { Pack } from '@core/pack/reader';
 import { runJob } from '@core/work/job';
 
-import { surveyFrom, type Survey } from './survey';
+import { SURVEY_SLICE_MS, surveyFrom, type Survey } from './survey';
 
 /** A fix wanders this much while the user stands still. */
 const JITTER_M = { across: 20, up: 30 };
@@ -77,7 +77,8 @@ export function createSurveyor(options: SurveyorOptions): Surveyor {
     }
     try {
       const request = { viewpoint, radiusM, earlier: earlier?.survey, onProgress: report };
-      const survey = await runJob(surveyFrom(await options.loadPack(), request), { isDropped });
+      const job = surveyFrom(await options.loadPack(), request);
+      const survey = await runJob(job, { isDropped, sliceMs: SURVEY_SLICE_MS });
       if (survey) report(survey);
     } catch (error) {
       if (isDropped()) return;

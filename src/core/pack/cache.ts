@@ -6,12 +6,15 @@ export interface ByteCache<T> {
   get(key: string): T | undefined;
   set(key: string, value: T, bytes: number): void;
   delete(key: string): void;
+  /** Takes effect at the next `set`. */
+  setLimit(maxBytes: number): void;
 }
 
 /** Forgets the least recently used values once they exceed `maxBytes`, but never the newest. */
 export function byteCache<T>(maxBytes: number): ByteCache<T> {
   const held = new Map<string, { value: T; bytes: number }>();
   let heldBytes = 0;
+  let limitBytes = maxBytes;
 
   function forget(key: string): void {
     heldBytes -= held.get(key)?.bytes ?? 0;
@@ -30,13 +33,21 @@ export function byteCache<T>(maxBytes: number): ByteCache<T> {
       forget(key);
       heldBytes += bytes;
       for (const oldest of held.keys()) {
-        if (heldBytes <= maxBytes) break;
+        if (heldBytes <= limitBytes) break;
         forget(oldest);
       }
       held.set(key, { value, bytes });
     },
     delete: forget,
+    setLimit(bytes) {
+      limitBytes = bytes;
+    },
   };
+}
+
+export interface CachedReader<T> {
+  (pack: Pack, key: string): Job<T>;
+  cacheOf(pack: Pack): ByteCache<T>;
 }
 
 /**
@@ -47,17 +58,20 @@ export function cachedReader<T>(
   maxBytes: number,
   decode: (bytes: Uint8Array) => T,
   sizeOf?: (value: T) => number,
-): (pack: Pack, key: string) => Job<T> {
+): CachedReader<T> {
   const caches = new WeakMap<Pack, ByteCache<T>>();
-  return function* readCached(pack, key) {
-    const cache = caches.get(pack) ?? byteCache<T>(maxBytes);
-    caches.set(pack, cache);
-    const known = cache.get(key);
+  function cacheOf(pack: Pack): ByteCache<T> {
+    if (!caches.has(pack)) caches.set(pack, byteCache<T>(maxBytes));
+    return caches.get(pack)!;
+  }
+  function* read(pack: Pack, key: string): Job<T> {
+    const known = cacheOf(pack).get(key);
     if (known !== undefined) return known;
     const bytes = yield* pack.read(key);
     const value = decode(bytes);
-    cache.set(key, value, sizeOf ? sizeOf(value) : bytes.length);
+    cacheOf(pack).set(key, value, sizeOf ? sizeOf(value) : bytes.length);
     yield;
     return value;
-  };
+  }
+  return Object.assign(read, { cacheOf });
 }

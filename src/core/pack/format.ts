@@ -59,15 +59,23 @@ export function hashKey(key: string): number {
 }
 
 /** Fletcher's two sums over 32-bit words: a quarter of the steps that a CRC takes. */
+export function runningChecksum(): (aligned: Uint8Array) => number {
+  const sums = Int32Array.of(1, 0);
+  return (aligned) => {
+    const words = new Int32Array(aligned.buffer, aligned.byteOffset, aligned.length >> 2);
+    let sum = sums[0]!;
+    let sumOfSums = sums[1]!;
+    for (let at = 0, end = words.length; at < end; at++) {
+      sum = (sum + words[at]!) | 0;
+      sumOfSums = (sumOfSums + sum) | 0;
+    }
+    sums.set([sum, sumOfSums]);
+    return (sum + ((sumOfSums << 13) | (sumOfSums >>> 19))) >>> 0;
+  };
+}
+
 export function checksumOf(aligned: Uint8Array): number {
-  const words = new Int32Array(aligned.buffer, aligned.byteOffset, aligned.length >> 2);
-  let sum = 1;
-  let sumOfSums = 0;
-  for (let at = 0, end = words.length; at < end; at++) {
-    sum = (sum + words[at]!) | 0;
-    sumOfSums = (sumOfSums + sum) | 0;
-  }
-  return (sum + ((sumOfSums << 13) | (sumOfSums >>> 19))) >>> 0;
+  return runningChecksum()(aligned);
 }
 
 export interface PackFile {

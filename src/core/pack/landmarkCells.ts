@@ -69,7 +69,7 @@ function groupBySquare(landmarks: Landmark[], sizeDeg: number): Landmark[][] {
   return [...squares.values()];
 }
 
-export function cellKey(cell: number): string {
+function cellKey(cell: number): string {
   return `landmarks/${cell}`;
 }
 
@@ -92,16 +92,7 @@ export function landmarkEntries(landmarks: readonly Landmark[]): PackEntry[] {
   ];
 }
 
-/** Where `landmarkEntries` puts each of the same landmarks: a u32 for `readLandmarks`. */
-export function landmarkRefs(landmarks: readonly Landmark[]): Map<Landmark, number> {
-  const refs = new Map<Landmark, number>();
-  planCells(landmarks).forEach(({ rows }, cell) =>
-    rows.forEach((landmark, row) => refs.set(landmark, cell * CELL_ROWS + row)),
-  );
-  return refs;
-}
-
-const CELL_CACHE_BYTES = 16e6;
+const CELL_CACHE_BYTES = 8e6;
 /** A row's columns and text, and the object made from them. */
 const BYTES_PER_ROW = 320;
 
@@ -120,15 +111,12 @@ export function readCell(pack: Pack, cell: number): Job<LandmarkCell> {
   return readCellEntry(pack, cellKey(cell));
 }
 
-/** The landmarks behind numbers from `landmarkRefs`, in the same order. */
-export function* readLandmarks(pack: Pack, refs: readonly number[]): Job<Landmark[]> {
-  const cells = refs.map((ref) => Math.floor(ref / CELL_ROWS));
-  pack.prefetch(cells.map(cellKey));
-  const landmarks: Landmark[] = [];
-  for (let at = 0; at < refs.length; at++) {
-    const cell = yield* readCell(pack, cells[at]!);
-    landmarks.push(cell.landmarks()[refs[at]! % CELL_ROWS]!);
-    yield;
-  }
-  return landmarks;
+/**
+ * Starts loading cells that are about to be read, and makes room for all of them: a cache a little
+ * too small for a set that is read in turn would keep none of it from one reading to the next.
+ */
+export function expectCells(pack: Pack, cells: readonly number[]): void {
+  const cache = readCellEntry.cacheOf(pack);
+  cache.setLimit(Math.max(CELL_CACHE_BYTES, cells.length * CELL_ROWS * BYTES_PER_ROW));
+  pack.prefetch(cells.map(cellKey).filter((key) => !cache.get(key)));
 }

@@ -107,3 +107,13 @@ test('no flipped bit in any file goes unnoticed', async () => {
     }
   }
 });
+
+test('a very large entry is read in many steps, and damage at its far end is found', async () => {
+  const entries = [{ key: 'large', file: 'one', bytes: ramp(600_000, 3) }];
+  const files = packFiles(entries);
+  const pack = await openPackFiles(files);
+  expect(same(await read(pack, 'large'), entries[0].bytes)).toBe(true);
+  expect([...pack.read('large')].length).toBeGreaterThan(40);
+  files.get('one.bin')[599_000] ^= 1;
+  await expect(read(pack, 'large')).rejects.toThrow('damaged');
+});

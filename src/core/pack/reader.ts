@@ -10,9 +10,9 @@ import {
   MANIFEST_FILE,
   PIECE_BYTES,
   STORED_ENTRY,
-  checksumOf,
   decodeFile,
   hashKey,
+  runningChecksum,
   type PackAbout,
   type PackFile,
   type PackInfo,
@@ -26,7 +26,7 @@ export interface Pack {
   has(key: string): boolean;
   /** An entry, checked and inflated into a buffer of its own. Throws PackError. */
   read(key: string): Job<Uint8Array>;
-  /** Starts loading the files of these keys side by side. Failures surface in `read`. */
+  /** Starts loading the first few files of these keys side by side. Failures surface in `read`. */
   prefetch(keys: readonly string[]): void;
 }
 
@@ -37,7 +37,10 @@ interface DataFile {
   body: Uint8Array;
 }
 
-const FILE_CACHE_BYTES = 12e6;
+const CHECK_STEP_BYTES = 2 ** 17;
+const FILE_CACHE_BYTES = 8e6;
+/** More than this could push each other out of the cache before they are read. */
+const PREFETCH_FILES = 8;
 
 /** Reads only the manifest. No failure is remembered, so any call can be tried again. */
 export async function openPack(readFile: ReadFile): Promise<Pack> {
@@ -74,7 +77,8 @@ export async function openPack(readFile: ReadFile): Promise<Pack> {
       const keyHash = hashKey(key);
       const name = fileOf(keyHash);
       if (!name) throw new PackError('older', MANIFEST_FILE, `it lists no "${key}"`);
-      const entry = findEntry(loaded.get(name) ?? (yield* waitFor(loadOnce(name))), keyHash);
+      const file = loaded.get(name) ?? (yield* waitFor(loadOnce(name)));
+      const entry = yield* findEntry(file, keyHash);
       if (!entry) {
         loaded.delete(name);
         throw new PackError('damaged', name);
@@ -82,10 +86,12 @@ export async function openPack(readFile: ReadFile): Promise<Pack> {
       return yield* inflateEntry(entry.stored, entry.rawBytes);
     },
     prefetch(keys) {
-      for (const key of keys) {
-        const name = fileOf(hashKey(key));
-        if (name && !loading.has(name) && !loaded.get(name)) loadOnce(name).catch(() => undefined);
+      const names = new Set<string>();
+      for (let at = 0; at < keys.length && names.size < PREFETCH_FILES; at++) {
+        const name = fileOf(hashKey(keys[at]!));
+        if (name) names.add(name);
       }
+      for (const name of names) if (!loaded.get(name)) loadOnce(name).catch(() => undefined);
     },
   };
 }
@@ -98,15 +104,21 @@ async function loadFile(readFile: ReadFile, name: string): Promise<PackFile> {
 }
 
 /** Null when the file lacks the entry, or the entry fails its checksum. */
-function findEntry(
+function* findEntry(
   { directory, body }: DataFile,
   keyHash: number,
-): { stored: Uint8Array; rawBytes: number } | null {
+): Job<{ stored: Uint8Array; rawBytes: number } | null> {
   const index = indexInSorted(directory.keyHash, keyHash);
   if (index < 0) return null;
   const offset = directory.offset[index]!;
   const stored = body.subarray(offset, offset + directory.storedBytes[index]!);
-  if (checksumOf(stored) !== directory.checksum[index]) return null;
+  const checksumWith = runningChecksum();
+  let checksum = 0;
+  for (let start = 0; start < stored.length; start += CHECK_STEP_BYTES) {
+    checksum = checksumWith(stored.subarray(start, start + CHECK_STEP_BYTES));
+    yield;
+  }
+  if (checksum !== directory.checksum[index]) return null;
   return { stored, rawBytes: directory.rawBytes[index]! };
 }
 

@@ -22,6 +22,9 @@ export interface PackEntry {
   bytes: Uint8Array;
 }
 
+/** A larger entry would keep a view waiting over 100 ms on Hermes, so its pieces are left as they are. */
+const MAX_DEFLATED_BYTES = 500_000;
+
 export const REGION_DEG = 4;
 
 /** The file for a place, named after the south-west corner of its region: `n36w108`. */
@@ -73,9 +76,10 @@ function storeEntry({ key, file, bytes }: PackEntry): StoredEntry {
   if (!/^[a-z0-9_-]+$/.test(file) || fileName === MANIFEST_FILE) {
     throw new Error(`"${file}" cannot name a pack file.`);
   }
+  const level = bytes.length > MAX_DEFLATED_BYTES ? 0 : 9;
   const pieces: Uint8Array[] = [];
   for (let start = 0; start < bytes.length; start += PIECE_BYTES) {
-    pieces.push(deflateSync(bytes.subarray(start, start + PIECE_BYTES), { level: 9 }));
+    pieces.push(deflateSync(bytes.subarray(start, start + PIECE_BYTES), { level }));
   }
   const stored = encodeColumns(STORED_ENTRY, {
     pieceBytes: pieces.map((piece) => piece.length),

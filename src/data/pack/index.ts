@@ -12,7 +12,7 @@ let distrustsCopies = false;
 
 async function readBundledFile(name: string): Promise<Uint8Array> {
   const files = bundledPackFiles();
-  const path = `./pack/${name}`;
+  const path = `./${name}`;
   if (!files.keys().includes(path)) {
     throw new PackError(files.keys().length > 0 ? 'missing' : 'unbuilt', name);
   }
