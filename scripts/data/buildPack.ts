@@ -1,3 +1,4 @@
+import type { Landmark } from '@core/models/landmark';
 import { STATE_NAMES } from '@core/models/states';
 import { landmarkEntries } from '@core/pack/landmarkCells';
 import { writePack } from '@core/pack/writer';
@@ -13,7 +14,11 @@ import { readPlaceSources, terrainFiles } from './sources';
 import { terrainEntries } from './terrain';
 
 /** Builds the full pack from a source folder, or with `null` the starter pack. */
-export async function buildPack(from: string | null, outFolder: string, log: Log): Promise<void> {
+export async function buildPack(
+  from: string | null,
+  outFolder: string,
+  log: Log,
+): Promise<Landmark[]> {
   const edition = from === null ? 'starter' : 'full';
   log(`Building the ${edition} pack${from === null ? '' : ` from ${from}`}`);
   const tiffPaths = terrainFiles(from);
@@ -38,9 +43,12 @@ export async function buildPack(from: string | null, outFolder: string, log: Log
   await savePackFolder(files, outFolder);
 
   countsTable(landmarks).forEach((line) => log(line));
-  if (from === null)
-    log('The starter pack has few peaks and lakes. `npm run data` builds them all.');
-  else log(`States without a current GNIS file: ${statesLackingCurrent.join(', ') || 'none'}`);
+  log(
+    from === null
+      ? 'The starter pack has few peaks and lakes. `npm run data` builds them all.'
+      : `States without a current GNIS file: ${statesLackingCurrent.join(', ') || 'none'}`,
+  );
   const megabytes = [...files.values()].reduce((sum, file) => sum + file.length, 0) / 1e6;
   log(`Wrote the ${edition} pack to ${outFolder}: ${files.size} files, ${megabytes.toFixed(1)} MB`);
+  return landmarks;
 }

@@ -10,14 +10,16 @@ export type HeightAtM = (lat: number, lon: number) => number;
 
 /** Subdivisions, stock ponds and private strips. */
 const BOTTOM = 10;
-/** By fame on the short list: what a peak gains, and the least that any other kind is worth. */
+/** By fame on the short list: what a peak gains, and the least that any place is worth. */
 const PEAK_FAME = [0, 18, 30, 45];
-const LEAST_BY_FAME = [0, 135, 165, 200];
+const LEAST_BY_FAME = [0, 130, 165, 200];
 const AIRPORT_BY_CLASS = [BOTTOM, 50, 95, 145];
 /** The surroundings of a peak: rings of eight points at these distances. */
 const RINGS_M = [2_000, 6_000, 18_000];
 const BEARINGS_DEG = [0, 45, 90, 135, 180, 225, 270, 315];
 const MAX_ISOLATION_M = 60_000;
+/** A famous mountain outranks the named bumps on its top, as Mount Baker does Grant Peak. */
+const FAMOUS_OUTTOPS_M = 60;
 
 /** 0 at nothing, 1 at `unit`, and about one more with each doubling. */
 function doublings(value: number, unit: number): number {
@@ -87,13 +89,16 @@ function parkScore({ name, standing }: Place): number {
 /** How much each place matters wherever it is seen from, from 0 to 255, in the order given. */
 export function prominences(places: readonly Place[], heightAtM: HeightAtM): number[] {
   const summitsM = new Map<Place, number>();
+  const staturesM = new Map<Place, number>();
   const populations = new Map<Place, number>();
   for (const place of places) {
     if (place.kind === 'peak') {
-      summitsM.set(place, place.elevationM ?? heightAtM(place.lat, place.lon));
+      const summitM = place.elevationM ?? heightAtM(place.lat, place.lon);
+      summitsM.set(place, summitM);
+      staturesM.set(place, summitM + (place.standing.fame ? FAMOUS_OUTTOPS_M : 0));
     } else if (place.standing.population) populations.set(place, place.standing.population);
   }
-  const isolationM = new Map([...isolationsM(summitsM), ...isolationsM(populations)]);
+  const isolationM = new Map([...isolationsM(staturesM), ...isolationsM(populations)]);
 
   const score: Record<LandmarkKind, (place: Place) => number> = {
     peak: (peak) => {
@@ -108,7 +113,7 @@ export function prominences(places: readonly Place[], heightAtM: HeightAtM): num
     structure: ({ heightM }) => 40 + 25 * doublings(heightM ?? 0, 40),
   };
   return places.map((place) => {
-    const fame = place.kind === 'peak' ? 0 : (place.standing.fame ?? 0);
+    const fame = place.standing.fame ?? 0;
     // Among equally famous structures, the taller leads.
     const least = fame && LEAST_BY_FAME[fame]! + (place.heightM ?? 0) / 25;
     return Math.round(clamp(Math.max(least, score[place.kind](place)), 0, 255));

@@ -17,9 +17,9 @@ const DISTRICT_POPULATION = 5_000;
 const COPIED_ABOVE = 100_000;
 const NO_ELEVATION = '-9999';
 
-/** The census's names for a town ("City of Sammamish", "Lexington-Fayette"), then GeoNames' own. */
+/** The census's names for a town ("Dededo Village", "Lexington-Fayette"), then GeoNames' own. */
 function aliasesOf(row: string[]): string[] {
-  const plain = row[NAME]!.replace(/^City of |-.*| (Village|Township|Center)$/g, '');
+  const plain = row[NAME]!.replace(/-.*| (Village|Township|Center)$/g, '');
   return [plain, ...row[ALIASES]!.split(',').filter((alias) => /^[ -~]+$/.test(alias))];
 }
 
@@ -42,7 +42,7 @@ export function readTowns(): Place[] {
     const elevation = row[ELEVATION] || row[GRID_ELEVATION];
     towns.push({
       id: `geonames:${row[ID]}`,
-      name: tidyName(row[NAME]!),
+      name: tidyName(row[NAME]!).replace(/^City of /, ''),
       kind: 'city',
       lat: Number(row[LAT]),
       lon: Number(row[LON]),
