@@ -16,6 +16,8 @@ module.exports = {
       // Pure code and scripts run without React Native's mocks, which take seconds to load.
       displayName: 'core',
       testEnvironment: 'node',
+      // Looking up Math through Jest's sandbox slows numeric code several times over.
+      sandboxInjectedGlobals: ['Math'],
       testMatch: ['<rootDir>/(src/core|scripts)/**/*.test.ts'],
       moduleNameMapper: aliases,
       transform: { '\\.m?[jt]s$': '<rootDir>/test/esbuildTransform.js' },

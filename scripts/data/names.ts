@@ -43,7 +43,7 @@ export function isGone(name: string): boolean {
  * file can say that such a name still stands. The Spanish colour, as in Cerro Negro, is not one.
  */
 export function isSlur(name: string): boolean {
-  return /\b(squaw|nigger|japs?\b|chinam[ae]n|negro(head| [a-z]))/i.test(name);
+  return /\b(squaw(?!k)|nigger|japs?\b|chinam[ae]n|negro(head| [a-z]))/i.test(name);
 }
 
 const LANDMARK_STRUCTURE =
