@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Text } from 'react-native-paper';
+import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { KeepOut, type KeepOutZones } from '@features/horizon/keepOut';
 import { KindChips } from '@features/shell/KindChips';
@@ -19,6 +20,8 @@ import { TerrainNotices } from './TerrainNotices';
 
 /** Below this the flight buttons would hide too much of the view to start open. */
 const ROOMY_HEIGHT = 600;
+/** Below this, at normal text size, the chips give way to the view. Other tabs have them. */
+const CHIPS_HEIGHT = 440;
 
 function lookAround(): void {
   const headingDeg = useFlightCamera.getState().camera?.headingDeg;
@@ -39,10 +42,14 @@ function Heading(): ReactElement | null {
 export function TerrainControls({ zones }: { zones: KeepOutZones }): ReactElement {
   const { t } = useTranslation();
   const isWide = useIsWide();
-  const isRoomy = useWindowDimensions().height > ROOMY_HEIGHT && isWide;
+  const { height, fontScale } = useWindowDimensions();
+  const isRoomy = isWide && height > ROOMY_HEIGHT;
   const [isPadOpen, setPadOpen] = useState(isRoomy);
   return (
-    <View style={[StyleSheet.absoluteFill, styles.layer]}>
+    <SafeAreaView
+      edges={isWide ? ['right', 'bottom'] : ['left', 'right']}
+      style={[StyleSheet.absoluteFill, styles.layer]}
+    >
       <View style={[styles.row, styles.top]}>
         <KeepOut zones={zones} style={styles.shrinks}>
           <Heading />
@@ -78,9 +85,9 @@ export function TerrainControls({ zones }: { zones: KeepOutZones }): ReactElemen
         )}
       </View>
       <KeepOut zones={zones} style={styles.chips}>
-        <KindChips />
+        {height / fontScale > CHIPS_HEIGHT && <KindChips />}
       </KeepOut>
-    </View>
+    </SafeAreaView>
   );
 }
 
@@ -109,5 +116,5 @@ const styles = StyleSheet.create({
     gap: 8,
   },
   pad: { marginLeft: 'auto' },
-  chips: { alignSelf: 'flex-start', maxWidth: '100%' },
+  chips: { minHeight: 8, alignSelf: 'flex-start', maxWidth: '100%' },
 });

@@ -19,16 +19,17 @@ function look(dxPx: number, dyPx: number): void {
 
 /** A drag carries the ground along. With two fingers or Shift it tilts and turns instead. */
 export function flightGestures(isShiftHeld: () => boolean): ComposedGesture {
-  let fingers = 0;
+  // An object, because the worklets plugin gives each callback its own copy of a variable.
+  const touch = { fingers: 0 };
   return Gesture.Simultaneous(
     Gesture.Pan()
       .runOnJS(true)
       .averageTouches(true)
-      .onBegin(() => (fingers = 0))
+      .onBegin(() => (touch.fingers = 0))
       .onChange(({ changeX, changeY, numberOfPointers }) => {
         // The last finger to leave a pinch must not move the viewpoint.
-        fingers = Math.max(fingers, numberOfPointers);
-        (fingers > 1 || isShiftHeld() ? look : move)(changeX, changeY);
+        touch.fingers = Math.max(touch.fingers, numberOfPointers);
+        (touch.fingers > 1 || isShiftHeld() ? look : move)(changeX, changeY);
       })
       .onEnd(reportFlight),
     Gesture.Pinch()
