@@ -44,7 +44,7 @@ test('a landmark across the antimeridian is found, and so is one underfoot', asy
     testLandmark({ lat: 51.9, lon: 179.9 }),
   ];
   const { whole } = await survey(testPack({ landmarks }), { viewpoint });
-  const [underfoot, across] = whole.sightings;
+  const [underfoot, across] = [...whole.sightings].sort((a, b) => a.distanceM - b.distanceM);
   expect(underfoot).toMatchObject({ distanceM: 0, visible: true });
   expect([across.distanceM / 1000, across.bearingDeg]).toEqual([
     expect.closeTo(13.72, 2),
