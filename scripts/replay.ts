@@ -4,7 +4,7 @@ import { parseArgs } from 'node:util';
 import { dipoleDipDeg, playTrace } from './traces/play';
 import { readTrace } from './traces/read';
 
-const USAGE = 'Usage: npm run -s replay -- TRACE.csv [--field MICROTESLA] [--dip DEGREES]';
+const USAGE = 'Usage: npm run -s replay -- TRACE.csv [--field MICROTESLA] [--dip=DEGREES]';
 
 function numberOption(
   name: string,

@@ -39,6 +39,8 @@ test.each([
   [CLEAN.replace('gz', 'yaw'), 'The header lacks gz.'],
   [CLEAN.replace('mz', 'mz,t'), 'two columns named t'],
   [HEADER, 'no samples'],
+  [CLEAN.replace('0.5', '#VALUE!'), 'Line 2: t must be a number'],
+  [CLEAN + ROW.replace('0.5', '17.2'), 'Give t in seconds'],
   [CLEAN.replace('-0.2', 'n/a'), 'Line 2: gy must be a number, not "n/a"'],
   [CLEAN.replace('-0.2', ''), 'Line 2: gy must be a number'],
   [CLEAN.replace('-0.2', '-120'), 'radians a second'],

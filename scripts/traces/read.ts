@@ -13,14 +13,13 @@ const DECIMAL = /^[-+]?(\d+\.?\d*|\.\d+)(e[-+]?\d+)?$/i;
 
 /** Reads a CSV of sensor samples. The gyroscope's and magnetometer's columns may be absent or empty. */
 export function readTrace(text: string): Reading[] {
+  if (!/\bqw\b/i.test(text)) checkHeader([]);
   const rows = parse(text, {
     bom: true,
     trim: true,
     info: true,
     delimiter: /^.*\bqw\b["' ]*([;\t|])/im.exec(text)?.[1] ?? ',',
     record_delimiter: ['\r\n', '\n', '\r'],
-    comment: '#',
-    comment_no_infix: true,
     relax_column_count: true,
     skip_records_with_empty_values: true,
   }) as unknown as { record: string[]; info: Info }[];
@@ -41,6 +40,10 @@ export function readTrace(text: string): Reading[] {
     }
   });
   if (readings.length === 0) throw new Error('The trace has a header but no samples.');
+  const gapsS = readings.slice(1).map(({ timeS }, index) => timeS - readings[index]!.timeS);
+  if (gapsS.length > 0 && gapsS.every((gapS) => gapS >= 1)) {
+    throw new Error('No two samples are less than 1 apart. Give t in seconds.');
+  }
   return readings;
 }
 
