@@ -19,7 +19,7 @@ export function playTrace(
   field: ExpectedField | null,
 ): (Pose & { needsCalibration: boolean })[] {
   const viewfinder = new Viewfinder();
-  viewfinder.tracker.expectField(field);
+  if (field) viewfinder.tracker.expectField(field);
   return readings.map((reading) => {
     viewfinder.push(reading);
     return { ...viewfinder.pose()!, needsCalibration: viewfinder.needsCalibration };

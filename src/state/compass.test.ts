@@ -179,7 +179,7 @@ describe('missing values', () => {
     const sydney = { ...STILL, field: { x: -25, y: 51, z: 0 } };
     hold([-90, 90, 0], sydney, 3);
     expect(state().needsCalibration).toBe(true);
-    useViewpoint.setState({ active: { ...DENVER, mode: 'manual' } });
+    useViewpoint.setState({ active: { ...DENVER, mode: 'manual', lat: 64, lon: -150 } });
     hold([-90, 90, 0], sydney, 6);
     expect(state().needsCalibration).toBe(false);
   });

@@ -83,7 +83,7 @@ function followViewpoint(): void {
     const field = modelFieldAt(active, active.altitudeM, new Date());
     viewfinder.declinationDeg = field.declinationDeg;
     // A manual viewpoint may be a continent away from the phone, whose field is then no fault.
-    viewfinder.tracker.expectField(active.mode === 'gps' ? field : null);
+    viewfinder.tracker.expectField(field, active.mode === 'gps');
   }
   viewfinder.followTrack(trackDeg);
   publish();

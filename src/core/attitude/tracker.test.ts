@@ -4,9 +4,9 @@ import { AttitudeTracker } from './tracker';
 
 const BESIDE_METAL = { strengthMicroT: 85, dipDeg: 30 };
 
-function track(settings = {}, model = EARTH) {
+function track(settings = {}, isPhoneThere = true) {
   const tracker = new AttitudeTracker();
-  tracker.expectField(model);
+  tracker.expectField(EARTH, isPhoneThere);
   const phone = simulatedPhone((reading) => tracker.push(reading), settings);
   const errorDeg = () => gapDeg(rotationOfPose(tracker.pose(0)), rotationOfPose(phone));
   const worstDeg = (seconds, script?) => Math.max(...phone.run(seconds, script, errorDeg));
@@ -189,11 +189,17 @@ describe('the accuracy', () => {
     expect(tracker.accuracy.errorDeg).toBeLessThan(2);
   });
 
+  test('a viewpoint that turns out to fit the phone ends the doubt of a start beside metal', () => {
+    const { warnings } = track({ field: { strengthMicroT: 35, dipDeg: 10 } }, false);
+    warnings(20);
+    expect(warnings(10, () => ({ field: EARTH }))).not.toContain(true);
+  });
+
   test('another part of the world is no fault when the place is unknown, but a magnet is', () => {
     const singapore = { strengthMicroT: 42, dipDeg: -13 };
     expect(track({ field: singapore }).warnings(5)).toContain(true);
-    expect(track({ field: singapore }, null).warnings(5)).not.toContain(true);
-    expect(track({ field: { ...singapore, strengthMicroT: 200 } }, null).warnings(5)).toContain(
+    expect(track({ field: singapore }, false).warnings(5)).not.toContain(true);
+    expect(track({ field: { ...singapore, strengthMicroT: 200 } }, false).warnings(5)).toContain(
       true,
     );
   });

@@ -40,9 +40,9 @@ export class AttitudeTracker {
   private easedS = 0;
   private sinceCompassS = 0;
 
-  /** The model's field at the phone, or null if the phone's place is unknown. */
-  expectField(model: ExpectedField | null): void {
-    this.field.expect(model);
+  /** The model's field at the viewpoint, which need not be where the phone is. */
+  expectField(model: ExpectedField, isPhoneThere = true): void {
+    this.field.expect(model, isPhoneThere);
   }
 
   /** Whether the user has vouched for the heading, so that the compass must not move it. */
