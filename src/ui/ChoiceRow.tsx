@@ -67,6 +67,7 @@ export function ChoiceRow<Value extends string | number>(props: Props<Value>): R
               style={({ pressed }) => [
                 styles.segment,
                 { backgroundColor: isOn ? colors.primary : colors.surface },
+                isOn && { outlineColor: colors.onPrimary },
                 pressed && styles.pressed,
               ]}
             >

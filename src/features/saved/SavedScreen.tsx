@@ -64,7 +64,7 @@ function Entries({ onTask }: { onTask: (task: EntryTask) => void }): ReactElemen
       renderItem={({ item }) => <EntryCard entry={item} onTask={onTask} />}
       // Each card has gestures of its own, so few are kept beyond the screen.
       windowSize={5}
-      maxToRenderPerBatch={6}
+      maxToRenderPerBatch={3}
       contentContainerStyle={[styles.column, styles.list]}
     />
   );

@@ -1,6 +1,6 @@
 import type { KeyboardEvent, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 
 import { LANDMARK_KINDS } from '@core/models/landmark';
@@ -13,7 +13,6 @@ import { TOUCH_TARGET } from '@ui/theme';
 export function KindSwitches(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
   const kinds = useSettings((settings) => settings.kinds);
   return (
     <View>
@@ -36,11 +35,7 @@ export function KindSwitches(): ReactElement {
                 toggleKind(kind);
               },
             }}
-            style={({ pressed }) => [
-              styles.kind,
-              { minWidth: 140 * fontScale },
-              pressed && styles.pressed,
-            ]}
+            style={({ pressed }) => [styles.kind, pressed && styles.pressed]}
           >
             <Glyph
               name={kinds.includes(kind) ? 'checkbox-marked' : 'checkbox-blank-outline'}
@@ -59,12 +54,11 @@ export function KindSwitches(): ReactElement {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   kind: {
-    flexBasis: '33%',
-    flexGrow: 1,
+    minWidth: '50%',
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 8,
+    gap: 6,
   },
   pressed: { opacity: 0.7 },
 });
