@@ -5,8 +5,9 @@ import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 
 import { wrap180 } from '@core/geo/angles';
+import { EARTH_RADIUS_M } from '@core/geo/sphere';
+import { landmarksWithin } from '@core/landmarks/nearby';
 import { surveyFrom } from '@core/landmarks/survey';
-import { cellKey, readCell } from '@core/pack/landmarkCells';
 import { runJob } from '@core/work/job';
 import { describeShared, sharedPath } from '@test/shared';
 
@@ -18,12 +19,6 @@ const SEATTLE = [47.6062, -122.3321];
 const ESTES_PARK = [40.4028, -105.5105];
 /** A narrow window gives one label to about this much of the horizon on either side. */
 const RIVALS_WITHIN_DEG = 6;
-
-function* allLandmarks(pack) {
-  const cells = [];
-  while (pack.has(cellKey(cells.length))) cells.push(yield* readCell(pack, cells.length));
-  return cells.flatMap((cell) => cell.landmarks());
-}
 
 /** Builds a pack for the tests around it, by the command: inside Jest it takes ten times as long. */
 function builtPack(...args) {
@@ -43,7 +38,9 @@ function builtPack(...args) {
       { cwd: PROJECT_FOLDER },
     );
     built.pack = await openPackFolder(built.folder);
-    built.landmarks = await runJob(allLandmarks(built.pack));
+    built.landmarks = await runJob(
+      landmarksWithin(built.pack, { lat: 0, lon: 0 }, Math.PI * EARTH_RADIUS_M),
+    );
   }, 600_000);
   afterAll(() => rmSync(built.folder, { recursive: true }));
   return built;
