@@ -38,7 +38,7 @@ export const SURVEY_SLICE_MS = 5;
 /** The first round takes this many of the best cells, and all that come close. */
 const FIRST_CELLS = 6;
 /** On level ground little can be seen beyond this, so small places here win the labels. */
-const CLOSE_BY_M = 8_000;
+const CLOSE_BY_M = 4_000;
 const ROUND_GROWTH = 5;
 const STEP_LANDMARKS = 16;
 const STEP_CARRIED = 2048;
