@@ -29,6 +29,13 @@ test('the table names what is in sight, and says when the place is not covered',
   expect(await sight('--at -33.87,151.21')).toMatch(/−33.8700, 151.2100.*\nFew landmarks here/);
 });
 
+test.each(['90,0', '0,0', '40,105', '39,-105', '39°44′N,104°59′W'])(
+  '--at=%s is a place',
+  async (at) => {
+    expect(await sight(`--at=${at} --radius 1 --json`)).toBe('[]');
+  },
+);
+
 test.each([
   ['', '--at needs a latitude and a longitude'],
   ['--at=39.7', '--at needs a latitude and a longitude'],

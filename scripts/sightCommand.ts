@@ -41,7 +41,8 @@ export async function sightCommand(args: string[], openPack: () => Promise<Pack>
 }
 
 function readViewpoint(values: { at?: string; alt: string; ref: string }): ActiveViewpoint {
-  const pair = values.at === undefined ? null : splitPair(values.at);
+  // In a form, `40,105` may be one number; here a lone comma always parts the two.
+  const pair = splitPair((values.at ?? '').replace(/^([^,]+),([^,]+)$/, '$1, $2'));
   if (!pair) throw new Error(`--at needs a latitude and a longitude.\n${USAGE}`);
   const altitudeRef = values.ref.toLowerCase();
   if (altitudeRef !== 'agl' && altitudeRef !== 'msl') throw new Error('--ref must be agl or msl.');
