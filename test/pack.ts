@@ -5,7 +5,7 @@ import { coverageEntry } from '@core/pack/coverage';
 import { landmarkEntries } from '@core/pack/landmarkCells';
 import { PackError } from '@core/pack/packError';
 import { openPack, type Pack } from '@core/pack/reader';
-import { terrainEntry } from '@core/pack/terrainCells';
+import { terrainCellEntries } from '@core/pack/terrainCells';
 import { writePack, type PackAbout, type PackEntry } from '@core/pack/writer';
 
 /** A landmark with every field filled in; give only what the test is about. */
@@ -72,7 +72,7 @@ function terrainOf({ heightAtM, box = [-107, 38, -103, 41], postsPerDeg = 60 }: 
           heightAtM(south + Math.floor(at / side) / postsPerDeg, west + (at % side) / postsPerDeg),
         ),
       );
-      entries.push(terrainEntry({ south, west, postsPerDeg, postsM }));
+      entries.push(...terrainCellEntries({ south, west, postsPerDeg, postsM }));
     }
   }
   return entries;

@@ -1,18 +1,22 @@
 import { basename } from 'node:path';
 
+import { wrap180 } from '@core/geo/angles';
 import type { Landmark } from '@core/models/landmark';
-import { terrainEntry } from '@core/pack/terrainCells';
+import type { LatLon } from '@core/models/position';
+import { terrainCellEntries } from '@core/pack/terrainCells';
 import type { PackEntry } from '@core/pack/writer';
 import { pinnedSurface, type Pin, type TerrainGrid } from '@core/terrain/cell';
-import { reliefOf, type Relief } from '@core/terrain/relief';
+import { reliefOf, windowAround, type Relief } from '@core/terrain/relief';
 
 import { cellsOf, mosaicGrid, postsPerDegOf } from './mosaic';
 import { cellsReached, pinOf } from './pins';
 import { readRaster, type Raster } from './raster';
 
 const WORLD = { south: -90, west: -180, rows: 180, columns: 360 };
+/** From the middle of a landmark's cell. */
+const KEPT_AROUND_M = 300_000;
 
-/** The pack's terrain, and its heights once they are drawn to the landmarks' known ones. */
+/** The terrain around the landmarks, drawn to their known heights: as entries, and to look up. */
 export async function terrainEntries(
   tiffPaths: readonly string[],
   landmarks: readonly Landmark[],
@@ -28,14 +32,15 @@ export async function terrainEntries(
   // Where sources of one stored resolution overlap, the first wins.
   rasters.sort((a, b) => a.latStepDeg - b.latStepDeg);
 
-  const grids = gridsOf(rasters);
+  const grids = gridsOf(rasters, cellsInSight(landmarks));
   const unpinned = worldOf(grids, new Map());
   const pins = landmarks.flatMap((landmark) => pinOf(unpinned, landmark) ?? []);
   const pinsByCell = groupByCell(pins);
-  const entries = [...grids]
-    .filter(([index, grid]) => pinsByCell.has(index) || grid.postsM.some(Boolean))
-    .map(([index, grid]) => terrainEntry(grid, pinsByCell.get(index)));
-  log(`${entries.length} terrain cells, drawn to ${pins.length} known heights`);
+  const land = [...grids].filter(
+    ([index, grid]) => pinsByCell.has(index) || grid.postsM.some(Boolean),
+  );
+  const entries = land.flatMap(([index, grid]) => terrainCellEntries(grid, pinsByCell.get(index)));
+  log(`${land.length} terrain cells, drawn to ${pins.length} known heights`);
   return { entries, heightAtM: worldOf(grids, pinsByCell).heightAtM };
 }
 
@@ -43,13 +48,30 @@ function cellIndex(south: number, west: number): number {
   return (south - WORLD.south) * WORLD.columns + west - WORLD.west;
 }
 
+/** Source tiles can span half a continent, most of it too far from any landmark to be of use. */
+function cellsInSight(landmarks: readonly Landmark[]): Set<number> {
+  const homes = new Map<number, LatLon>();
+  for (const { lat, lon } of landmarks) {
+    const [south, west] = [Math.floor(lat), Math.floor(wrap180(lon))];
+    homes.set(cellIndex(south, west), { lat: south + 0.5, lon: west + 0.5 });
+  }
+  const wanted = new Set<number>();
+  for (const home of homes.values()) {
+    const { south, west, rows, columns } = windowAround(home, KEPT_AROUND_M);
+    for (let at = 0; at < rows * columns; at++) {
+      wanted.add(cellIndex(south + Math.floor(at / columns), wrap180(west + (at % columns))));
+    }
+  }
+  return wanted;
+}
+
 /** `rasters` come finest first, so each cell takes the finest resolution that reaches it. */
-function gridsOf(rasters: Raster[]): Map<number, TerrainGrid> {
+function gridsOf(rasters: Raster[], wanted: Set<number>): Map<number, TerrainGrid> {
   const grids = new Map<number, TerrainGrid>();
   for (const raster of rasters) {
     for (const [south, west] of cellsOf(raster)) {
       const index = cellIndex(south, west);
-      if (grids.has(index)) continue;
+      if (grids.has(index) || !wanted.has(index)) continue;
       grids.set(index, mosaicGrid(rasters, south, west, postsPerDegOf(raster)));
     }
   }

@@ -6,7 +6,7 @@ import { joinAligned } from './columns';
 import { PackError } from './packError';
 
 /** Raise with any change to the container or to what an entry holds. */
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 /** "LMPK" */
 const MAGIC = 0x4b504d4c;
 const HEADER_BYTES = 24;

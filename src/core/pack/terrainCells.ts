@@ -1,5 +1,11 @@
 import { boundsOf } from '@core/terrain/bounds';
-import { pinnedSurface, type Pin, type TerrainCell, type TerrainGrid } from '@core/terrain/cell';
+import {
+  pinnedSurface,
+  type Pin,
+  type TerrainBounds,
+  type TerrainCell,
+  type TerrainGrid,
+} from '@core/terrain/cell';
 import type { Job } from '@core/work/job';
 
 import { byteCache, type ByteCache } from './cache';
@@ -9,6 +15,8 @@ import { decodePosts, encodePosts } from './terrainPosts';
 import { regionFile, type PackEntry } from './writer';
 
 const TERRAIN_CELL = {
+  postsPerDeg: 'u16',
+  /** Both empty when the posts are in strips. */
   residuals: 'u8',
   escapes: 'i16',
   blockTopM: 'i16',
@@ -23,15 +31,20 @@ const TERRAIN_CELL = {
 const PIN_STEPS_PER_DEG = 16_384;
 /** A slope is stored as its square root, in these steps; 255 stands for any cliff beyond that. */
 const SLOPE_STEPS = 64;
-const CACHE_BYTES = 16e6;
+/** A finer cell would take half a second to unpack on Hermes, so its posts are stored as they are. */
+const MAX_CODED_POSTS_PER_DEG = 480;
+const STRIP_POSTS = 65_536;
+const CACHE_BYTES = 12e6;
+const PIN_OBJECT_BYTES = 100;
 
 export function terrainKey(south: number, west: number): string {
   return `terrain/${south}/${west}`;
 }
 
 /** `pins` are those that reach into the cell. */
-export function terrainEntry(grid: TerrainGrid, pins: readonly Pin[] = []): PackEntry {
-  const { south, west } = grid;
+export function terrainCellEntries(grid: TerrainGrid, pins: readonly Pin[] = []): PackEntry[] {
+  const { south, west, postsPerDeg, postsM } = grid;
+  const isCoded = postsPerDeg <= MAX_CODED_POSTS_PER_DEG;
   const pinColumns = {
     pinX: Int16Array.from(pins, (pin) => Math.round((pin.lon - west) * PIN_STEPS_PER_DEG)),
     pinY: Int16Array.from(pins, (pin) => Math.round((pin.lat - south) * PIN_STEPS_PER_DEG)),
@@ -40,12 +53,25 @@ export function terrainEntry(grid: TerrainGrid, pins: readonly Pin[] = []): Pack
   };
   const { blockTopM, blockSlope } = boundsOf(grid, pinsOf(pinColumns, south, west));
   const bytes = encodeColumns(TERRAIN_CELL, {
-    ...encodePosts(grid.postsM),
+    postsPerDeg: [postsPerDeg],
+    ...(isCoded ? encodePosts(postsM) : { residuals: [], escapes: [] }),
     ...pinColumns,
     blockTopM,
     blockSlope: blockSlope.map((slope) => Math.min(255, Math.ceil(Math.sqrt(slope) * SLOPE_STEPS))),
   });
-  return { key: terrainKey(south, west), file: regionFile(south, west), bytes };
+  const key = terrainKey(south, west);
+  const entries: PackEntry[] = [{ key, file: regionFile(south, west), bytes }];
+  // A file of their own spares the rest of the region from reading them.
+  const file = `${regionFile(south, west)}_${south + 90}_${west + 180}`;
+  for (let start = 0; !isCoded && start < postsM.length; start += STRIP_POSTS) {
+    const strip = new Uint8Array(postsM.slice(start, start + STRIP_POSTS).buffer);
+    entries.push({ key: stripKey(key, start), file, bytes: strip, isStored: true });
+  }
+  return entries;
+}
+
+function stripKey(cellKey: string, firstPost: number): string {
+  return `${cellKey}/${firstPost / STRIP_POSTS}`;
 }
 
 const caches = new WeakMap<Pack, ByteCache<TerrainCell>>();
@@ -59,32 +85,49 @@ export function* readTerrainCell(pack: Pack, south: number, west: number): Job<T
   if (known) return known;
   if (!pack.has(key)) return null;
 
-  const cell = yield* decodeTerrainCell(yield* pack.read(key), south, west);
-  const arrays = [cell.postsM, cell.buckets, cell.links, cell.pinTable, cell.blockSlope];
-  const pinBytes = cell.pins.length * 100;
-  cache.set(
-    key,
-    cell,
-    arrays.reduce((sum, array) => sum + array.byteLength, pinBytes),
-  );
+  const columns = decodeColumns(TERRAIN_CELL, yield* pack.read(key));
+  const postsPerDeg = columns.postsPerDeg[0]!;
+  const postsM =
+    columns.residuals.length > 0
+      ? yield* decodePosts(columns)
+      : yield* readStrips(pack, key, (postsPerDeg + 1) ** 2);
+  const cell = {
+    ...pinnedSurface({ south, west, postsPerDeg, postsM }, pinsOf(columns, south, west)),
+    ...decodeBounds(columns),
+  };
+  cache.set(key, cell, bytesOf(cell));
+  yield;
   return cell;
 }
 
-function* decodeTerrainCell(bytes: Uint8Array, south: number, west: number): Job<TerrainCell> {
-  const columns = decodeColumns(TERRAIN_CELL, bytes);
-  const postsM = yield* decodePosts(columns);
-  const grid = { south, west, postsPerDeg: Math.sqrt(postsM.length) - 1, postsM };
-  const cell = {
-    ...pinnedSurface(grid, pinsOf(columns, south, west)),
-    // Copied, so that the entry's bytes can be freed.
-    blockTopM: columns.blockTopM.slice(),
-    blockSlope: new Float32Array(columns.blockSlope).map((steps) =>
-      steps === 255 ? Infinity : (steps / SLOPE_STEPS) ** 2,
-    ),
-    topM: columns.blockTopM.reduce((a, b) => Math.max(a, b)),
-  };
-  yield;
-  return cell;
+function* readStrips(pack: Pack, key: string, postCount: number): Job<Int16Array> {
+  const postsM = new Int16Array(postCount);
+  const bytes = new Uint8Array(postsM.buffer);
+  for (let start = 0; start < postCount; start += STRIP_POSTS) {
+    bytes.set(yield* pack.read(stripKey(key, start)), start * postsM.BYTES_PER_ELEMENT);
+  }
+  return postsM;
+}
+
+/** Into arrays of their own, so that the entry's bytes can be freed. */
+function decodeBounds(columns: Columns<typeof TERRAIN_CELL>): TerrainBounds {
+  const blockTopM = columns.blockTopM.slice();
+  const blockSlope = new Float32Array(blockTopM.length);
+  let topM = -Infinity;
+  for (let block = 0; block < blockTopM.length; block++) {
+    const steps = columns.blockSlope[block]!;
+    blockSlope[block] = steps === 255 ? Infinity : (steps * steps) / (SLOPE_STEPS * SLOPE_STEPS);
+    if (blockTopM[block]! > topM) topM = blockTopM[block]!;
+  }
+  return { blockTopM, blockSlope, topM };
+}
+
+function bytesOf(cell: TerrainCell): number {
+  const { postsM, buckets, links, pinTable, blockTopM, blockSlope } = cell;
+  return [postsM, buckets, links, pinTable, blockTopM, blockSlope].reduce(
+    (sum, array) => sum + array.byteLength,
+    cell.pins.length * PIN_OBJECT_BYTES,
+  );
 }
 
 type PinColumns = Pick<Columns<typeof TERRAIN_CELL>, 'pinX' | 'pinY' | 'pinHeightM' | 'pinReachM'>;

@@ -20,6 +20,8 @@ export interface PackEntry {
   /** Lower-case letters, digits, `_` and `-`; `.bin` is added. Entries that name one file share it. */
   file: string;
   bytes: Uint8Array;
+  /** Left at full size, for what would take too long to inflate. */
+  isStored?: boolean;
 }
 
 /** A larger entry would keep a view waiting over 100 ms on Hermes, so its pieces are left as they are. */
@@ -70,13 +72,13 @@ export function writePack(
   return files;
 }
 
-function storeEntry({ key, file, bytes }: PackEntry): StoredEntry {
+function storeEntry({ key, file, bytes, isStored }: PackEntry): StoredEntry {
   const fileName = `${file}.bin`;
   // Android turns asset names into resource names, which allow little else.
   if (!/^[a-z0-9_-]+$/.test(file) || fileName === MANIFEST_FILE) {
     throw new Error(`"${file}" cannot name a pack file.`);
   }
-  const level = bytes.length > MAX_DEFLATED_BYTES ? 0 : 9;
+  const level = isStored || bytes.length > MAX_DEFLATED_BYTES ? 0 : 9;
   const pieces: Uint8Array[] = [];
   for (let start = 0; start < bytes.length; start += PIECE_BYTES) {
     pieces.push(deflateSync(bytes.subarray(start, start + PIECE_BYTES), { level }));

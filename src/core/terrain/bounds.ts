@@ -15,11 +15,13 @@ import {
 export function boundsOf(grid: TerrainGrid, pins: readonly Pin[]): TerrainBounds {
   const blockTopM = new Int16Array(BLOCKS_PER_DEG * BLOCKS_PER_DEG);
   const blockSlope = new Float32Array(blockTopM.length);
-  const step = grid.postsPerDeg / BLOCKS_PER_DEG;
+  const first = (index: number): number => Math.floor((index * grid.postsPerDeg) / BLOCKS_PER_DEG);
+  const last = (index: number): number =>
+    Math.ceil(((index + 1) * grid.postsPerDeg) / BLOCKS_PER_DEG) - 1;
   for (let block = 0; block < blockTopM.length; block++) {
-    const column = (block % BLOCKS_PER_DEG) * step;
-    const row = Math.floor(block / BLOCKS_PER_DEG) * step;
-    const { highM, slope } = survey(grid, [column, row, column + step - 1, row + step - 1]);
+    const column = block % BLOCKS_PER_DEG;
+    const row = Math.floor(block / BLOCKS_PER_DEG);
+    const { highM, slope } = survey(grid, [first(column), first(row), last(column), last(row)]);
     blockTopM[block] = highM;
     blockSlope[block] = slope;
   }

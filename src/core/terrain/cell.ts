@@ -5,7 +5,7 @@ import type { LatLon } from '@core/models/position';
 export const M_PER_DEG = EARTH_RADIUS_M * RAD_PER_DEG;
 
 /** A cell is bounded in blocks, this many to a side, so that rays can skip what lies below them. */
-export const BLOCKS_PER_DEG = 12;
+export const BLOCKS_PER_DEG = 24;
 
 const BUCKETS_PER_DEG = 60;
 

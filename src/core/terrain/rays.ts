@@ -3,7 +3,7 @@ import { CURVE_RAD_PER_M } from '@core/geo/elevationAngle';
 import { EARTH_RADIUS_M } from '@core/geo/sphere';
 import type { Observer } from '@core/models/position';
 
-import { BLOCKS_PER_DEG, M_PER_DEG, surfaceHeightM } from './cell';
+import { BLOCKS_PER_DEG, M_PER_DEG, surfaceHeightM, type TerrainCell } from './cell';
 import { hollowDepthM, type Relief } from './relief';
 
 /** Follows one bearing at a time out from an observer. */
@@ -12,6 +12,8 @@ export interface RayCaster {
   groundAtM(alongM: number): number;
   /** The elevation angle of the ground. */
   angleAtRad(alongM: number): number;
+  /** An elevation angle that all ground within `spreadM` of that point stands above. */
+  leastAngleRad(alongM: number, spreadM: number): number;
   /**
    * Of the samples at `first`, `first + 1`, … `last` steps out, the number of the first whose ground
    * stands above the elevation angle; 0 if none does. Samples that provably cannot are not read.
@@ -51,11 +53,15 @@ export function rayCasterFrom(relief: Relief, observer: Observer): RayCaster {
     y3 = sideways * north * twist;
   }
 
+  function cellAt(x: number, y: number): TerrainCell | null {
+    const isInside = x >= 0 && y >= 0 && x < columns && y < rows;
+    return isInside ? cells[(y | 0) * columns + (x | 0)]! : null;
+  }
+
   function groundAtM(alongM: number): number {
     const x = x0 + alongM * (x1 + alongM * (x2 + alongM * x3));
     const y = y0 + alongM * (y1 + alongM * (y2 + alongM * y3));
-    const isInside = x >= 0 && y >= 0 && x < columns && y < rows;
-    const cell = isInside ? cells[(y | 0) * columns + (x | 0)] : null;
+    const cell = cellAt(x, y);
     const surfaceM = cell ? surfaceHeightM(cell, x - (x | 0), y - (y | 0)) : 0;
     return alongM < hollowReachM ? surfaceM - hollowDepthM(hollow!, alongM) : surfaceM;
   }
@@ -64,11 +70,37 @@ export function rayCasterFrom(relief: Relief, observer: Observer): RayCaster {
     return Math.atan((groundAtM(alongM) - eyeMslM) / alongM) - alongM * CURVE_RAD_PER_M;
   }
 
+  function slopeAt(x: number, y: number): number {
+    const cell = cellAt(x, y);
+    if (!cell) return Infinity;
+    const column = ((x - (x | 0)) * BLOCKS_PER_DEG) | 0;
+    return cell.blockSlope[(((y - (y | 0)) * BLOCKS_PER_DEG) | 0) * BLOCKS_PER_DEG + column]!;
+  }
+
+  function leastAngleRad(alongM: number, spreadM: number): number {
+    const x = x0 + alongM * (x1 + alongM * (x2 + alongM * x3));
+    const y = y0 + alongM * (y1 + alongM * (y2 + alongM * y3));
+    const dx = spreadM * lonPerM;
+    const dy = spreadM / M_PER_DEG;
+    // The corners find every block touched only while the spread is narrower than a block.
+    if (2 * dx * BLOCKS_PER_DEG > 1 || alongM - spreadM < hollowReachM) return -Infinity;
+    const slope = Math.max(
+      slopeAt(x - dx, y - dy),
+      slopeAt(x + dx, y - dy),
+      slopeAt(x - dx, y + dy),
+      slopeAt(x + dx, y + dy),
+    );
+    const riseM = groundAtM(alongM) - slope * spreadM - eyeMslM;
+    const runM = riseM > 0 ? alongM + spreadM : alongM - spreadM;
+    return Math.atan(riseM / runM) - (alongM + spreadM) * CURVE_RAD_PER_M;
+  }
+
   function firstAbove(angleRad: number, stepM: number, first: number, last: number): number {
+    const firstTan = Math.tan(angleRad);
     for (let sample = first; sample <= last; sample++) {
       const alongM = sample * stepM;
       const sinkRad = alongM * CURVE_RAD_PER_M;
-      const tan = Math.tan(angleRad + sinkRad);
+      const tan = (firstTan + sinkRad) / (1 - firstTan * sinkRad);
       // The line of sight curves up from the map, so from here on it climbs at least this fast.
       const climb = tan + sinkRad;
       const lineM = eyeMslM + alongM * tan;
@@ -119,5 +151,5 @@ export function rayCasterFrom(relief: Relief, observer: Observer): RayCaster {
     return 0;
   }
 
-  return { aim, groundAtM, angleAtRad, firstAbove };
+  return { aim, groundAtM, angleAtRad, leastAngleRad, firstAbove };
 }

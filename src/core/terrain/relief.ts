@@ -87,7 +87,7 @@ export function postSpacingM(relief: Relief, { lat, lon }: LatLon): number {
   return cell ? M_PER_DEG / cell.postsPerDeg : 0;
 }
 
-function windowAround({ lat, lon }: LatLon, radiusM: number): CellWindow {
+export function windowAround({ lat, lon }: LatLon, radiusM: number): CellWindow {
   const arcRad = radiusM / EARTH_RADIUS_M;
   const arcDeg = arcRad * DEG_PER_RAD;
   const holdsPole = Math.abs(lat) + arcDeg >= 90;
