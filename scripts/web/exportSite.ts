@@ -1,5 +1,7 @@
 import { spawnSync } from 'node:child_process';
 
+import { finishOfflineEdition } from './offlineEdition';
+
 import { ensurePack } from '../data/ensurePack';
 
 /** Bundles the app for the browser into `folder`, with no network and no telemetry. */
@@ -18,4 +20,5 @@ export async function exportSite(
     },
   );
   if (status !== 0) throw new Error('The web export failed; its reason is above.');
+  await finishOfflineEdition(folder);
 }

@@ -2,20 +2,7 @@ import { createHash } from 'node:crypto';
 import { cpSync, readFileSync, readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { generateImageAsync } from '@expo/image-utils';
 import { generateSW } from 'workbox-build';
-
-const ICON_SIZES_PX = [192, 512];
-
-async function writeIcons(folder: string): Promise<void> {
-  for (const size of ICON_SIZES_PX) {
-    const { source } = await generateImageAsync(
-      { projectRoot: process.cwd() },
-      { src: 'assets/icon.png', width: size, height: size, resizeMode: 'cover' },
-    );
-    writeFileSync(join(folder, `icon-${size}.png`), source);
-  }
-}
 
 /** The worker stores one build whole or not at all, and takes over only when told or unused. */
 export async function writeServiceWorker(folder: string): Promise<void> {
@@ -60,9 +47,8 @@ function writeRoutePages(folder: string): void {
   writeFileSync(join(folder, '.nojekyll'), '');
 }
 
-/** Makes an exported site installable, usable offline and fit for any static host. */
+/** Makes an exported site usable offline, and fit for any static host. */
 export async function finishOfflineEdition(folder: string): Promise<void> {
-  await writeIcons(folder);
   writeRoutePages(folder);
   await writeServiceWorker(folder);
 }
