@@ -2,6 +2,7 @@ import type { Landmark } from '@core/models/landmark';
 import { STATE_NAMES } from '@core/models/states';
 import { landmarkEntries } from '@core/pack/landmarkCells';
 import { writePack } from '@core/pack/writer';
+import { nameIndexEntries } from '@core/search/writer';
 
 import { savePackFolder } from '../packFolder';
 import { nationCoverage } from './coverage';
@@ -37,7 +38,12 @@ export async function buildPack(
   const statesLackingCurrent = Object.keys(STATE_NAMES)
     .filter((state) => !sources.covered.has(state))
     .sort();
-  const entries = [...landmarkEntries(landmarks), ...terrain.entries, nationCoverage()];
+  const entries = [
+    ...landmarkEntries(landmarks),
+    ...nameIndexEntries(landmarks),
+    ...terrain.entries,
+    nationCoverage(),
+  ];
   const counts = countByKind(landmarks);
   const files = writePack(entries, { edition, counts, statesLackingCurrent });
   await savePackFolder(files, outFolder);
