@@ -64,9 +64,13 @@ export function latLonText({ lat, lon }: LatLon): string {
   return `${numberText(lat, 4)}, ${numberText(lon, 4)}`;
 }
 
+interface Spoken extends Pick<Sighting, 'distanceM' | 'bearingDeg'> {
+  landmark: Pick<Sighting['landmark'], 'name' | 'kind'>;
+}
+
 /** "Mount X, peak, 42 km, bearing 275 degrees, turn left 20"; no turn without a heading. */
 export function spokenSighting(
-  { landmark, distanceM, bearingDeg }: Pick<Sighting, 'landmark' | 'distanceM' | 'bearingDeg'>,
+  { landmark, distanceM, bearingDeg }: Spoken,
   units: Units,
   headingDeg: number | null,
 ): string {

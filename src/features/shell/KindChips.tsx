@@ -10,17 +10,17 @@ import { KIND_GLYPHS } from '@ui/KindIcon';
 import { GUTTER, KIND_COLORS, OVERLAY, TOUCH_TARGET } from '@ui/theme';
 
 /** The kind filter that every screen shares. */
-export function KindChips(): ReactElement {
+export function KindChips({ wrap }: { wrap?: boolean }): ReactElement {
   const { t } = useTranslation();
   const kinds = useSettings((settings) => settings.kinds);
   return (
     <ScrollView
-      horizontal
+      horizontal={!wrap}
       role="group"
       aria-label={t('shell.kindFilter')}
       showsHorizontalScrollIndicator={false}
       style={styles.row}
-      contentContainerStyle={styles.chips}
+      contentContainerStyle={[styles.chips, wrap && styles.wrapped]}
     >
       {LANDMARK_KINDS.map((kind) => {
         const isOn = kinds.includes(kind);
@@ -52,6 +52,7 @@ export function KindChips(): ReactElement {
 const styles = StyleSheet.create({
   row: { flexGrow: 0, flexShrink: 0 },
   chips: { gap: 8, paddingHorizontal: GUTTER, paddingVertical: 8 },
+  wrapped: { flexDirection: 'row', flexWrap: 'wrap' },
   chip: {
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',

@@ -14,7 +14,7 @@ interface Props {
   children: ReactNode;
 }
 
-function goBack(): void {
+export function goBack(): void {
   // A page opened by a link has nothing behind it.
   if (router.canGoBack()) router.back();
   else router.replace('/');

@@ -1,1 +1,20 @@
-export const nearby = {};
+export const nearby = {
+  radius: 'Radius',
+  order: 'Order',
+  distance: 'By distance',
+  bearing: 'By bearing',
+  count_one: '{{value}} landmark',
+  count_other: '{{value}} landmarks',
+  showHidden: '{{value}} hidden by terrain. Show',
+  hideHidden: '{{value}} behind terrain. Hide',
+  behind: 'Behind terrain',
+  spokenBehind: '{{sighting}}, behind terrain',
+  empty: 'No landmarks to show',
+  hints: {
+    noKinds: 'Every kind is turned off. Turn one on.',
+    hidden: 'Terrain hides them all from here. Show them, or raise the viewpoint.',
+    wider: 'Choose a larger radius, or move the viewpoint.',
+    kinds: 'Turn on more kinds, or move the viewpoint.',
+    move: 'Move the viewpoint: there are none within the largest radius.',
+  },
+};

@@ -1,0 +1,36 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+
+import type { Sighting } from '@core/models/sighting';
+import { bearingText, distanceText } from '@lib/format';
+import { useSettings } from '@state/settings';
+import { openLandmarkSheet } from '@state/sheets';
+import { Glyph } from '@ui/Glyph';
+import { KindIcon } from '@ui/KindIcon';
+import { PlaceRow } from '@ui/PlaceRow';
+
+import { spokenListed } from './spokenListed';
+
+export const NearbyRow = memo(function NearbyRow(props: { sighting: Sighting }): ReactElement {
+  const { landmark, distanceM, bearingDeg, visible } = props.sighting;
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const units = useSettings((settings) => settings.units);
+  const details = [t(`kinds.${landmark.kind}.name`), bearingText(bearingDeg)];
+  return (
+    <PlaceRow
+      icon={<KindIcon kind={landmark.kind} />}
+      name={landmark.name}
+      details={[...details, ...(visible ? [] : [t('nearby.behind')])].join(' · ')}
+      distance={distanceText(distanceM, units)}
+      spoken={spokenListed(props.sighting, units, null)}
+      onPress={() => openLandmarkSheet(landmark)}
+    >
+      <View style={{ transform: [{ rotate: `${bearingDeg}deg` }] }}>
+        <Glyph name="arrow-up" size={24} color={colors.secondary} />
+      </View>
+    </PlaceRow>
+  );
+});

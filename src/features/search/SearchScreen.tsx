@@ -1,0 +1,97 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View, type ListRenderItem } from 'react-native';
+
+import { MAX_QUERY_LENGTH, isSearchable } from '@core/search/query';
+import { MAX_RESULTS, type Hit } from '@core/search/search';
+import { PageFrame } from '@features/shell/PageFrame';
+import { closeSheet } from '@state/sheets';
+import { AboveKeyboard } from '@ui/AboveKeyboard';
+import { ActionButton } from '@ui/ActionButton';
+import { BlankState } from '@ui/BlankState';
+import { TextField } from '@ui/TextField';
+import { COLUMN_WIDTH, GUTTER } from '@ui/theme';
+
+import { HitRow } from './HitRow';
+import { OnlinePlaces } from './OnlinePlaces';
+import { SectionTitle } from './SectionTitle';
+import { useHits } from './useHits';
+
+const renderRow: ListRenderItem<Hit> = ({ item }) => <HitRow hit={item} />;
+
+export function SearchScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const { hits, failure, retry } = useHits(query);
+  const isTooLong = query.length > MAX_QUERY_LENGTH;
+  // An address may be in any script, which the names are not.
+  const onlineQuery = !isTooLong && query.trim().length > 1 ? query.trim() : null;
+
+  function blank(): ReactElement | null {
+    if (failure !== null) {
+      return (
+        <BlankState
+          icon="alert-circle-outline"
+          title={t('search.failed')}
+          hint={t('shell.dataFailed', { reason: failure })}
+        >
+          <ActionButton mode="contained" label={t('common.retry')} onPress={retry} />
+        </BlankState>
+      );
+    }
+    if (onlineQuery === null) {
+      return <BlankState icon="magnify" title={t('search.start')} hint={t('search.startHint')} />;
+    }
+    if (hits === null && isSearchable(query)) return null;
+    return <BlankState icon="magnify-close" title={t('search.none')} hint={t('search.noneHint')} />;
+  }
+
+  const count = hits?.length ?? 0;
+  const header = (
+    <View>
+      <OnlinePlaces query={onlineQuery} />
+      {count > 0 && (
+        <SectionTitle text={t(count < MAX_RESULTS ? 'search.count' : 'search.best', { count })} />
+      )}
+    </View>
+  );
+
+  return (
+    <PageFrame title={t('screens.search')}>
+      <AboveKeyboard>
+        <TextField
+          autoFocus
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+          clearButtonMode="while-editing"
+          inputMode="search"
+          enterKeyHint="search"
+          label={t('search.field')}
+          error={isTooLong ? t('search.tooLong', { limit: MAX_QUERY_LENGTH }) : undefined}
+          value={query}
+          onChangeText={(text) => {
+            setQuery(text);
+            closeSheet();
+          }}
+          style={[styles.column, styles.field]}
+        />
+        <FlatList
+          data={hits}
+          renderItem={renderRow}
+          windowSize={5}
+          keyboardShouldPersistTaps="handled"
+          ListHeaderComponent={header}
+          ListEmptyComponent={blank()}
+          contentContainerStyle={[styles.column, styles.list]}
+        />
+      </AboveKeyboard>
+    </PageFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+  field: { padding: GUTTER, paddingBottom: 4 },
+  list: { flexGrow: 1, paddingTop: 4 },
+});
