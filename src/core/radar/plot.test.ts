@@ -29,6 +29,11 @@ test('thousands are thinned to dots that stay apart, with the best of each kind'
   expect(Math.min(...gapsPx)).toBeGreaterThan(13);
 });
 
+test('of two kinds on one spot, the better rank is drawn', () => {
+  const city = { ...seen(0, 500, 'city'), rank: 200 };
+  expect(plotDots([city, seen(0, 600, 'lake')], 1e5, 160)).toMatchObject([{ sighting: city }]);
+});
+
 test('a tap picks the nearest dot, also on a turned disc, and none from afar', () => {
   const dots = plotDots([seen(90, 1e5), seen(90, 7e4)], 1e5, 100);
   expect(dotNearest(dots, { xPx: 80, yPx: 10 }, 0)).toBe(dots[1]);

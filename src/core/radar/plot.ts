@@ -67,7 +67,11 @@ export function plotDots(sightings: readonly Sighting[], radiusM: number, radius
     return false;
   }
 
-  while (queues.length > 0) queues = queues.filter(placeNext);
+  const nextRank = ({ waiting, next }: (typeof queues)[number]): number => waiting[next]?.rank ?? 0;
+  while (queues.length > 0) {
+    // Within a turn the better rank goes first, so a pond doesn't take its city's spot.
+    queues = queues.sort((a, b) => nextRank(b) - nextRank(a)).filter(placeNext);
+  }
   return dots;
 }
 
