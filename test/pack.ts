@@ -5,8 +5,9 @@ import { coverageEntry } from '@core/pack/coverage';
 import { landmarkEntries } from '@core/pack/landmarkCells';
 import { PackError } from '@core/pack/packError';
 import { openPack, type Pack } from '@core/pack/reader';
-import { terrainCellEntries } from '@core/pack/terrainCells';
 import { writePack, type PackAbout, type PackEntry } from '@core/pack/writer';
+
+import { testCell } from './terrain';
 
 /** A landmark with every field filled in; give only what the test is about. */
 export function testLandmark(fields: Partial<Landmark> = {}): Landmark {
@@ -64,15 +65,9 @@ interface Contents {
 
 function terrainOf({ heightAtM, box = [-107, 38, -103, 41], postsPerDeg = 60 }: Contents) {
   const entries: PackEntry[] = [];
-  const side = postsPerDeg + 1;
   for (let south = box[1]; heightAtM && south < box[3]; south++) {
     for (let west = box[0]; west < box[2]; west++) {
-      const postsM = Int16Array.from({ length: side * side }, (_, at) =>
-        Math.round(
-          heightAtM(south + Math.floor(at / side) / postsPerDeg, west + (at % side) / postsPerDeg),
-        ),
-      );
-      entries.push(...terrainCellEntries({ south, west, postsPerDeg, postsM }));
+      entries.push(...testCell(south, west, postsPerDeg, heightAtM));
     }
   }
   return entries;

@@ -27,7 +27,7 @@ export function rayCasterFrom(relief: Relief, observer: Observer): RayCaster {
   const hollowReachM = hollow?.reachM ?? 0;
 
   // Degrees east and north of the relief's corner, as cubics in distance: the great circle's Taylor
-  // series, which strays 3 m in 200 km at Denver and 20 m at Fairbanks.
+  // series, which is far cheaper than trigonometry at each sample.
   const x0 = wrap360(observer.lon - relief.west);
   const y0 = observer.lat - relief.south;
   const tanLat = Math.tan(observer.lat * RAD_PER_DEG);
