@@ -5,7 +5,7 @@ import type { SavedEntry } from '@core/saved/records';
 import { deleteEntry, reviseEntry } from '@state/saved';
 import { ConfirmDialog } from '@ui/ConfirmDialog';
 
-import { NameDialog } from './NameDialog';
+import { EntryNamePrompt } from './EntryNamePrompt';
 import { NoteDialog } from './NoteDialog';
 import { PositionDialog } from './PositionDialog';
 
@@ -20,7 +20,7 @@ export function EntryDialog(props: EntryTask & { onClose: () => void }): ReactEl
   const { t } = useTranslation();
   if (action === 'rename') {
     return (
-      <NameDialog
+      <EntryNamePrompt
         title={t('saved.rename')}
         initialName={entry.name}
         save={(name) => reviseEntry(entry, { name })}

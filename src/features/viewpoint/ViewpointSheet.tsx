@@ -5,7 +5,7 @@ import { Text } from 'react-native-paper';
 
 import type { Position } from '@core/models/position';
 import type { SavedViewpoint } from '@core/saved/records';
-import { NameDialog } from '@features/saved/NameDialog';
+import { EntryNamePrompt } from '@features/saved/EntryNamePrompt';
 import { saveViewpoint } from '@state/saved';
 import { closeSheet } from '@state/sheets';
 import { followGps, setManualViewpoint, useViewpoint } from '@state/viewpoint';
@@ -106,7 +106,7 @@ export function ViewpointSheet(): ReactElement {
         </View>
       </Sheet>
       {naming && (
-        <NameDialog
+        <EntryNamePrompt
           title={t('viewpoint.save')}
           save={(name) => save(name, naming)}
           onClose={() => setNaming(null)}

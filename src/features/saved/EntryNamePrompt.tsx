@@ -15,7 +15,7 @@ interface Props {
   onClose: () => void;
 }
 
-export function NameDialog({ title, initialName = '', save, onClose }: Props): ReactElement {
+export function EntryNamePrompt({ title, initialName = '', save, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const [name, setName] = useState(initialName);
   const [wasTried, setWasTried] = useState(false);

@@ -15,7 +15,7 @@ import { About } from './About';
 import { KindSwitches } from './KindSwitches';
 import { Section } from './Section';
 
-export function SettingsScreen(): ReactElement {
+export function SettingsPage(): ReactElement {
   const { t } = useTranslation();
   const settings = useSettings();
   return (
