@@ -131,7 +131,7 @@ test('the keyboard moves the map and sets the viewpoint', async ({ page }) => {
 test('search, “Show on map” and Nearby work from the map', async ({ page }) => {
   await openMap(page, SEATTLE);
   await button(page, 'Search landmarks').click();
-  await page.getByRole('textbox').fill('pikes peak');
+  await page.getByRole('searchbox').fill('pikes peak');
   await page
     .getByRole('button', { name: /^Pikes Peak, peak/ })
     .first()
