@@ -41,8 +41,17 @@ export function wholeBearingDeg(bearingDeg: number): number {
   return Math.round(wrap360(bearingDeg)) % 360;
 }
 
+export function degreesText(angleDeg: number): string {
+  return t('measures.degrees', { value: Math.round(angleDeg) });
+}
+
+/** Clockwise from north. */
+export function compassPoints(): string[] {
+  return t('measures.points').split(' ');
+}
+
 export function compassPointText(bearingDeg: number): string {
-  return t('measures.points').split(' ')[Math.round(wrap360(bearingDeg) / 22.5) % 16] ?? '';
+  return compassPoints()[Math.round(wrap360(bearingDeg) / 22.5) % 16] ?? '';
 }
 
 /** "209° SSW" */

@@ -14,6 +14,10 @@ export function openLandmarkSheet(landmark: Landmark): void {
   useSheets.setState({ open: 'landmark', selected: landmark });
 }
 
+export function selectLandmark(landmark: Landmark): void {
+  useSheets.setState({ selected: landmark });
+}
+
 export function openViewpointSheet(): void {
   useSheets.setState({ open: 'viewpoint' });
 }

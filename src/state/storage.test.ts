@@ -2,7 +2,9 @@ import FORMAT_1 from '@test/fixtures/storage-format-1.json';
 
 let mockLocale;
 jest.mock('expo-localization', () => ({ getLocales: () => [mockLocale] }));
-jest.mock('expo-crypto', () => ({ randomUUID: () => jest.requireActual('node:crypto').randomUUID() }));
+jest.mock('expo-crypto', () => ({
+  randomUUID: () => jest.requireActual('node:crypto').randomUUID(),
+}));
 
 const CAMP = { lat: 40.4, lon: -105.5, altitudeM: 30, altitudeRef: 'agl' };
 const PIKES_KEY = 'landmarks/saved/landmark/gnis:204770';

@@ -3,15 +3,17 @@ import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 
 import { ActionButton } from './ActionButton';
+import { BarButton } from './BarButton';
 import { GUTTER } from './theme';
 
 interface Props {
   text: string;
   action?: { label: string; onPress: () => void };
+  dismiss?: { label: string; onPress: () => void };
 }
 
 /** A standing message that doesn't block the screen. */
-export function Notice({ text, action }: Props): ReactElement {
+export function Notice({ text, action, dismiss }: Props): ReactElement {
   const { colors } = useTheme();
   return (
     <View
@@ -21,22 +23,20 @@ export function Notice({ text, action }: Props): ReactElement {
         { backgroundColor: colors.elevation.level3, borderColor: colors.outlineVariant },
       ]}
     >
-      <Text variant="bodyMedium" style={styles.text}>
-        {text}
-      </Text>
-      {action && <ActionButton {...action} />}
+      <View style={styles.body}>
+        <Text variant="bodyMedium" style={styles.text}>
+          {text}
+        </Text>
+        {action && <ActionButton {...action} style={styles.action} />}
+      </View>
+      {dismiss && <BarButton icon="close" {...dismiss} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    maxWidth: 520,
-    borderRadius: 16,
-    borderWidth: 1,
-  },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 140, padding: GUTTER },
+  card: { flexDirection: 'row', maxWidth: 520, borderRadius: 16, borderWidth: 1 },
+  body: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  text: { flexShrink: 1, paddingHorizontal: GUTTER, paddingVertical: 10 },
+  action: { paddingHorizontal: GUTTER - 1 },
 });

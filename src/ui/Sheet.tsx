@@ -1,6 +1,6 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 
 import { BarButton } from './BarButton';
@@ -12,13 +12,23 @@ interface Props {
   title: string;
   subtitle?: string;
   icon?: ReactNode;
+  /** Beside the close button. */
+  action?: ReactNode;
   onClose: () => void;
-  onLayout?: (event: LayoutChangeEvent) => void;
+  style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** A card at the foot of its parent that leaves the view above it live. Mount it to open it. */
-export function Sheet({ title, subtitle, icon, onClose, onLayout, children }: Props): ReactElement {
+export function Sheet({
+  title,
+  subtitle,
+  icon,
+  action,
+  onClose,
+  style,
+  children,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isWide = useIsWide();
@@ -28,12 +38,12 @@ export function Sheet({ title, subtitle, icon, onClose, onLayout, children }: Pr
     <View
       role="dialog"
       aria-label={title}
-      onLayout={onLayout}
       onAccessibilityEscape={onClose}
       style={[
         styles.sheet,
         isWide ? styles.side : styles.bottom,
         { backgroundColor: colors.elevation.level3, borderColor: colors.outlineVariant },
+        style,
       ]}
     >
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
@@ -49,6 +59,7 @@ export function Sheet({ title, subtitle, icon, onClose, onLayout, children }: Pr
               </Text>
             )}
           </View>
+          {action}
           <BarButton icon="close" label={t('common.close')} onPress={onClose} />
         </View>
         {children}

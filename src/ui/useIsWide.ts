@@ -1,6 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
-/** Material's "expanded" window class. A phone on its side qualifies, and gains the height. */
+/** Material's "expanded" window class, and any phone on its side, which gains the height. */
 export function useIsWide(): boolean {
-  return useWindowDimensions().width >= 840;
+  const { width, height } = useWindowDimensions();
+  return width >= 840 || (width >= 640 && height < 480);
 }

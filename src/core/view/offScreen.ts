@@ -17,10 +17,15 @@ export type Side = 'left' | 'right';
 
 const EDGE_REACH_DEG = 45;
 
-export function isOnScreen(direction: WorldVector, pose: Pose, lens: Lens): boolean {
-  'worklet';
+/** Whether a direction is more than `marginPx` inside the view. */
+export function isOnScreen(
+  direction: WorldVector,
+  pose: Pose,
+  lens: Lens,
+  marginPx: number,
+): boolean {
   const point = toScreen(direction, viewAxes(pose), lens);
-  return point !== null && insetPx(point, lens) > 0;
+  return point !== null && insetPx(point, lens) > marginPx;
 }
 
 /** The side of the view that a direction lies beyond, if it is within 45° of the heading. */
@@ -37,18 +42,17 @@ export function sideBeyond(
   return point.xPx <= 0 ? 'left' : point.xPx >= lens.widthPx ? 'right' : null;
 }
 
-/** The best labels that wait just outside the view, in the order given. */
-export function waitingAtEdges(
+/** The first labels that wait just outside one side of the view. */
+export function waitingBeyond(
+  side: Side,
   labels: readonly PlacedLabel[],
   pose: Pose,
   lens: Lens,
-  perSide: number,
-): { label: PlacedLabel; side: Side }[] {
-  const counts = { left: 0, right: 0 };
-  return labels.flatMap((label) => {
-    const side = sideBeyond(label.geometry.anchor, label.geometry.bearingDeg, pose, lens);
-    return side && counts[side]++ < perSide ? [{ label, side }] : [];
-  });
+  most: number,
+): PlacedLabel[] {
+  return labels
+    .filter(({ geometry }) => sideBeyond(geometry.anchor, geometry.bearingDeg, pose, lens) === side)
+    .slice(0, most);
 }
 
 /** The labels that can come on screen before the view has moved `marginDeg` from this pose. */

@@ -46,6 +46,11 @@ export function lensFilling(view: SizePx, longSideFovDeg: number, picture?: Size
   return { ...view, focalPx: halfLongSidePx / Math.tan((longSideFovDeg / 2) * RAD_PER_DEG) };
 }
 
+/** The field of view after the picture is magnified by `factor`. */
+export function zoomedFovDeg(fovDeg: number, factor: number): number {
+  return 2 * Math.atan(Math.tan((fovDeg / 2) * RAD_PER_DEG) / factor) * DEG_PER_RAD;
+}
+
 /** The angle from the lens axis to a point that far from the middle of the view. */
 export function offAxisDeg(lens: Lens, offsetPx: number): number {
   'worklet';

@@ -6,6 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useStoredState } from '@features/saved/useStoredState';
 import { ViewpointLinks } from '@features/viewpoint/ViewpointLinks';
 import { storeAppAfterFirstScene } from '@state/offline';
+import { probeHorizonSupport } from '@state/horizonSupport';
 import { startScene } from '@state/scene';
 import { FONT_ASSETS } from '@ui/fonts';
 
@@ -17,6 +18,7 @@ export function AppRoot(): ReactElement {
   const isRestored = useStoredState();
   useEffect(() => (isRestored ? startScene() : undefined), [isRestored]);
   useEffect(() => storeAppAfterFirstScene(), []);
+  useEffect(probeHorizonSupport, []);
   const isReady = isRestored && (fontsLoaded || fontError !== null);
   return (
     <>

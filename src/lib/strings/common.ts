@@ -56,5 +56,6 @@ export const shell = {
   dataFailed: 'The landmark data could not be read. {{reason}}',
   coverage: 'Few landmarks here: the included database covers the United States',
   loading: 'Finding landmarks',
+  tabs: 'Views',
   kindFilter: 'Kinds of landmark',
 };

@@ -1,0 +1,1 @@
+export { HorizonScreen as default } from '@features/horizon/HorizonScreen';

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text } from 'react-native';
+
+import { FONT, OVERLAY } from '@ui/theme';
+
+import { KeepOut, type KeepOutZones } from './keepOut';
+
+/** A word on the view's state, under the compass strip. */
+export function StatusTag({ text, zones }: { text: string; zones: KeepOutZones }): ReactElement {
+  return (
+    <KeepOut zones={zones} role="status" style={styles.tag}>
+      <Text style={styles.text}>{text}</Text>
+    </KeepOut>
+  );
+}
+
+const styles = StyleSheet.create({
+  tag: {
+    paddingHorizontal: 10,
+    paddingVertical: 3,
+    borderRadius: 99,
+    backgroundColor: OVERLAY.fill,
+  },
+  text: { fontFamily: FONT.bold, fontSize: 12, color: OVERLAY.accent },
+});

@@ -1,0 +1,5 @@
+import { Linking } from 'react-native';
+
+export function openDeviceSettings(): void {
+  void Linking.openSettings();
+}

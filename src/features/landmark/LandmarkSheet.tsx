@@ -1,0 +1,105 @@
+import { router } from 'expo-router';
+import { type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { greatCircleM, trueBearingDeg } from '@core/geo/sphere';
+import type { Landmark } from '@core/models/landmark';
+import { STATE_NAMES } from '@core/models/states';
+import { bearingText, distanceText, heightText } from '@lib/format';
+import { focusMapOn } from '@state/mapFocus';
+import { saveLandmark, useIsLandmarkSaved } from '@state/saved';
+import { useSettings } from '@state/settings';
+import { clearSelection, closeSheet } from '@state/sheets';
+import { standOnLandmark, useViewpoint } from '@state/viewpoint';
+import { ActionButton } from '@ui/ActionButton';
+import { KindIcon } from '@ui/KindIcon';
+import { Sheet } from '@ui/Sheet';
+
+import { Figure } from './Figure';
+import { TurnBanner } from './TurnBanner';
+import { useGroundHeight } from './useGroundHeight';
+import { useSighting } from './useSighting';
+
+/** Nearer than this, a bearing is only the error of the two positions. */
+const HERE_WITHIN_M = 5;
+
+export function LandmarkSheet({ landmark }: { landmark: Landmark }): ReactElement {
+  const { t } = useTranslation();
+  const units = useSettings((settings) => settings.units);
+  const viewpoint = useViewpoint((state) => state.active);
+  const isSaved = useIsLandmarkSaved(landmark.id);
+  const sighting = useSighting(landmark);
+  const groundM = useGroundHeight(landmark.elevationM === null ? landmark : null);
+
+  const { name, kind, elevationM, heightM, state } = landmark;
+  const distanceM = greatCircleM(viewpoint, landmark);
+  const bearingDeg = trueBearingDeg(viewpoint, landmark);
+  const isHere = distanceM < HERE_WITHIN_M;
+  const sight = sighting && t(sighting.visible ? 'landmark.inView' : 'landmark.hidden');
+  const subtitle = [
+    t(`kinds.${kind}.name`),
+    STATE_NAMES[state],
+    heightM !== null && t('landmark.height', { height: heightText(heightM, units) }),
+    isHere ? t('landmark.here') : sight,
+  ];
+
+  const standOn = (): void => {
+    clearSelection();
+    standOnLandmark(landmark);
+  };
+  const showOnMap = (): void => {
+    closeSheet();
+    focusMapOn(landmark);
+    router.dismissTo('/map');
+  };
+
+  return (
+    <Sheet
+      title={name}
+      subtitle={subtitle.filter(Boolean).join(' · ')}
+      icon={<KindIcon kind={kind} size={32} />}
+      onClose={closeSheet}
+    >
+      {!isHere && <TurnBanner bearingDeg={bearingDeg} />}
+      <View style={styles.row}>
+        <Figure value={distanceText(distanceM, units, 'exact')} caption={t('landmark.distance')} />
+        {!isHere && <Figure value={bearingText(bearingDeg)} caption={t('landmark.bearing')} />}
+        {elevationM !== null && (
+          <Figure value={heightText(elevationM, units)} caption={t('landmark.elevation')} />
+        )}
+        {groundM !== null && (
+          <Figure
+            value={t('landmark.about', { height: heightText(groundM, units) })}
+            caption={t('landmark.groundElevation')}
+          />
+        )}
+      </View>
+      <View style={styles.row}>
+        <ActionButton
+          mode="contained"
+          label={t('landmark.setViewpoint')}
+          onPress={standOn}
+          style={styles.action}
+        />
+        <ActionButton
+          mode="outlined"
+          label={t('landmark.showOnMap')}
+          onPress={showOnMap}
+          style={styles.action}
+        />
+        <ActionButton
+          mode="outlined"
+          label={t(isSaved ? 'landmark.saved' : 'common.save')}
+          onPress={() => void saveLandmark(landmark)}
+          style={styles.action}
+        />
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  action: { flexGrow: 1, paddingHorizontal: 12 },
+});
