@@ -22,10 +22,12 @@ const config: ExpoConfig = {
   slug: 'offline-landmark-identifier',
   scheme: 'landmarks',
   version,
+  icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   ios: { bundleIdentifier: APP_ID, supportsTablet: true },
   android: {
     package: APP_ID,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#22313D' },
     // Android would otherwise copy saved places to the user's Google account.
     allowBackup: false,
     // Without it Android 12 and later deliver motion at 5 Hz.
@@ -39,7 +41,7 @@ const config: ExpoConfig = {
       'android.permission.VIBRATE',
     ],
   },
-  web: { bundler: 'metro', output: 'single' },
+  web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     'expo-router',
     'expo-font',

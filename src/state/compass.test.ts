@@ -47,7 +47,7 @@ function start(os, declinationDeg: number | null = 0) {
     }
     return usePose.getState().pose;
   }
-  const state = compass.useCompass.getState;
+  const state = compass.useCompassState.getState;
   return {
     ...phone,
     ...compass,

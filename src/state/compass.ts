@@ -29,7 +29,7 @@ const SILENCE_MS = 34;
 const SAME_FIELD_M = 1000;
 const NO_VERDICT = { needsCalibration: false, accuracyDeg: null, isFallback: false };
 
-export const useCompass = create<CompassState>(() => ({
+export const useCompassState = create<CompassState>(() => ({
   status: 'checking',
   ...NO_VERDICT,
   alignment: null,
@@ -41,21 +41,21 @@ let stopListening: (() => void) | undefined;
 let easeTimer: ReturnType<typeof setTimeout> | undefined;
 let fieldPlace: ActiveViewpoint | undefined;
 
-function publish(isFallback = useCompass.getState().isFallback): void {
+function publish(isFallback = useCompassState.getState().isFallback): void {
   const pose = viewfinder.pose();
   if (!pose) return;
   publishPose(pose);
   const { needsCalibration } = viewfinder;
   const { errorDeg } = viewfinder.tracker.accuracy;
   const accuracyDeg = errorDeg === null ? null : Math.round(errorDeg);
-  const before = useCompass.getState();
+  const before = useCompassState.getState();
   if (
     before.status !== 'present' ||
     before.needsCalibration !== needsCalibration ||
     before.accuracyDeg !== accuracyDeg ||
     before.isFallback !== isFallback
   ) {
-    useCompass.setState({ status: 'present', needsCalibration, accuracyDeg, isFallback });
+    useCompassState.setState({ status: 'present', needsCalibration, accuracyDeg, isFallback });
   }
 }
 
@@ -103,10 +103,10 @@ function listen(): void {
 
 /** Settles `status` without a prompt. A late first reading still makes it 'present'. */
 export function probeCompass(): Promise<void> {
-  if (useCompass.getState().status !== 'checking') return Promise.resolve();
+  if (useCompassState.getState().status !== 'checking') return Promise.resolve();
   return new Promise((settle) =>
     probeSensors((status) => {
-      if (useCompass.getState().status !== 'present') useCompass.setState({ status });
+      if (useCompassState.getState().status !== 'present') useCompassState.setState({ status });
       settle();
     }),
   );
@@ -115,7 +115,7 @@ export function probeCompass(): Promise<void> {
 /** Call from a tap: Safari asks the user. */
 export async function allowCompass(): Promise<void> {
   const status = await askForSensors();
-  useCompass.setState({ status });
+  useCompassState.setState({ status });
   // Safari sends nothing to listeners that were added before it had permission.
   if (status === 'present' && holders.size > 0) listen();
 }
@@ -130,21 +130,21 @@ export function holdCompass(): () => void {
     stopListening?.();
     clearTimeout(easeTimer);
     viewfinder.tracker.suspend();
-    useCompass.setState(NO_VERDICT);
+    useCompassState.setState(NO_VERDICT);
     publishPose(null);
   };
 }
 
 function showAlignment(source: AlignmentSource | null): void {
-  if ((useCompass.getState().alignment?.source ?? null) !== source) {
-    useCompass.setState({ alignment: source && { source } });
+  if ((useCompassState.getState().alignment?.source ?? null) !== source) {
+    useCompassState.setState({ alignment: source && { source } });
   }
   publish();
 }
 
 /** Fine-tuning a window's alignment leaves it following the vehicle. */
 function showCorrection(): void {
-  showAlignment(useCompass.getState().alignment?.source ?? 'manual');
+  showAlignment(useCompassState.getState().alignment?.source ?? 'manual');
 }
 
 /** Adds to the shown heading and pitch. */

@@ -32,7 +32,7 @@ function open(browser, requestPermission?) {
       (it) => it.type === type && it.listener({ type, timeStamp: performance.now(), ...fields }),
     );
   const pose = () => usePose.getState().pose;
-  return { ...compass, fire, listeners, usePose, pose, state: compass.useCompass.getState };
+  return { ...compass, fire, listeners, usePose, pose, state: compass.useCompassState.getState };
 }
 
 const upright = (alpha) => ({ alpha, beta: 90, gamma: 0 });

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import { hasCamera } from '@data/camera/hasCamera';
 
-import { probeCompass, useCompass } from './compass';
+import { probeCompass, useCompassState } from './compass';
 
 const useHasCamera = create<boolean | null>(() => null);
 
@@ -14,7 +14,7 @@ export function probeHorizonSupport(): void {
 /** Whether the device has both a camera and a compass; null until that is known. */
 export function useHorizonSupport(): boolean | null {
   const camera = useHasCamera();
-  const compass = useCompass(({ status }) => status);
+  const compass = useCompassState(({ status }) => status);
   if (camera === false || compass === 'absent') return false;
   return camera === null || compass === 'checking' ? null : true;
 }

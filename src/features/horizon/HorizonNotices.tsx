@@ -2,14 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { create } from 'zustand';
 
-import { allowCompass, useCompass } from '@state/compass';
+import { allowCompass, useCompassState } from '@state/compass';
 import { useViewpoint } from '@state/viewpoint';
 import { Notice } from '@ui/Notice';
 
 import type { Camera } from './cameraState';
 import { openDeviceSettings } from './openDeviceSettings';
 
-type Topic = 'cameraOff' | 'cameraFailed' | 'locationOff' | 'motionDenied' | 'noCompass';
+type Topic =
+  'fallback' | 'cameraOff' | 'cameraFailed' | 'locationOff' | 'motionDenied' | 'noCompass';
 
 /** Until the app closes: someone who chose to do without the camera need not be told each time. */
 const useDismissed = create<Partial<Record<Topic, true>>>(() => ({}));
@@ -40,11 +41,13 @@ function LocationNotice(): ReactElement | null {
 /** What is amiss while the sensors turn the view. */
 export function SensorNotices({ camera }: { camera: Camera }): ReactElement {
   const { t } = useTranslation();
-  const needsCalibration = useCompass((compass) => compass.needsCalibration);
+  const needsCalibration = useCompassState((compass) => compass.needsCalibration);
+  const isFallback = useCompassState((compass) => compass.isFallback);
   const settings = { label: t('common.openSettings'), onPress: openDeviceSettings };
   return (
     <>
       {needsCalibration && <Notice text={t('horizon.calibrate')} />}
+      {isFallback && <TopicNotice topic="fallback" />}
       {camera.status === 'denied' && <TopicNotice topic="cameraOff" action={settings} />}
       {camera.status === 'failed' && (
         <TopicNotice
@@ -60,7 +63,7 @@ export function SensorNotices({ camera }: { camera: Camera }): ReactElement {
 /** Why the sensors don't turn the view. */
 export function CompassNotice(): ReactElement {
   const { t } = useTranslation();
-  const status = useCompass((compass) => compass.status);
+  const status = useCompassState((compass) => compass.status);
   const allow = { label: t('horizon.allowMotion'), onPress: () => void allowCompass() };
   return (
     <>

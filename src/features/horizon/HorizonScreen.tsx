@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 
 import { TabFrame } from '@features/shell/TabFrame';
 import { useIsShown } from '@features/shell/useIsShown';
-import { useCompass } from '@state/compass';
+import { useCompassState } from '@state/compass';
 
 import { CompassNotice } from './HorizonNotices';
 import { LookView } from './LookView';
 import { SensorView } from './SensorView';
 
 export function HorizonScreen(): ReactElement {
-  const status = useCompass((compass) => compass.status);
+  const status = useCompassState((compass) => compass.status);
   // Unmounting is what stops the camera and the sensors.
   const isShown = useIsShown();
   const isDragged = status !== 'present' && status !== 'checking';

@@ -2,7 +2,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCompass } from '@state/compass';
+import { useCompassState } from '@state/compass';
 import { useSettings } from '@state/settings';
 import { closeSheet, openLandmarkSheet, selectLandmark, useSheets } from '@state/sheets';
 import { RoundButton } from '@ui/RoundButton';
@@ -28,7 +28,7 @@ export function SensorView(): ReactElement {
   const { t } = useTranslation();
   const [isHeld, setIsHeld] = useState(false);
   const [isAligning, setIsAligning] = useState(false);
-  const isAligned = useCompass(({ alignment }) => alignment !== null);
+  const isAligned = useCompassState(({ alignment }) => alignment !== null);
   const isSheetOpen = useSheets(({ open }) => open !== null);
   const fovDeg = useSettings((settings) => settings.cameraFovDeg);
   const camera = useCamera(isHeld);

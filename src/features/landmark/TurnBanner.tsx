@@ -6,7 +6,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { turnTowards } from '@core/geo/turn';
 import { useIsShown } from '@features/shell/useIsShown';
 import { turnText } from '@lib/format';
-import { holdCompass, useCompass } from '@state/compass';
+import { holdCompass, useCompassState } from '@state/compass';
 import { usePose } from '@state/pose';
 import { Glyph } from '@ui/Glyph';
 
@@ -20,7 +20,7 @@ const ARROWS = {
 export function TurnBanner({ bearingDeg }: { bearingDeg: number }): ReactElement | null {
   const { colors } = useTheme();
   const isShown = useIsShown();
-  const hasCompass = useCompass(({ status }) => status === 'present');
+  const hasCompass = useCompassState(({ status }) => status === 'present');
   useEffect(() => (isShown && hasCompass ? holdCompass() : undefined), [isShown, hasCompass]);
 
   const [side, text] = usePose(

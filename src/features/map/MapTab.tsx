@@ -6,6 +6,7 @@ import { useTheme } from 'react-native-paper';
 
 import { tileCoverage } from '@core/map/tiles';
 import { KindChips } from '@features/shell/KindChips';
+import { SceneNotices } from '@features/shell/SceneNotices';
 import { TabFrame } from '@features/shell/TabFrame';
 import { useIsShown } from '@features/shell/useIsShown';
 import { useDrawnAreas } from '@state/mapAreas';
@@ -78,6 +79,7 @@ export function MapTab(): ReactElement {
               onPress={() => router.push('/nearby')}
             />
           </View>
+          <SceneNotices />
           {failure && (
             <Notice
               text={t('shell.dataFailed', { reason: failure })}

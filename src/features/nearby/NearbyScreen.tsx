@@ -6,6 +6,7 @@ import { Text } from 'react-native-paper';
 import type { Sighting } from '@core/models/sighting';
 import { sortedBy, type Measure } from '@core/radar/order';
 import { KindChips } from '@features/shell/KindChips';
+import { SceneNotices } from '@features/shell/SceneNotices';
 import { PageFrame } from '@features/shell/PageFrame';
 import { numberText } from '@lib/format';
 import { BlankState } from '@ui/BlankState';
@@ -30,6 +31,7 @@ export function NearbyScreen(): ReactElement {
   const header = (
     <View>
       <View style={styles.choices}>
+        <SceneNotices />
         <RadiusChoice />
         <ChoiceRow<Measure>
           hideLabel

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { Settings } from '@core/models/settings';
-import { allowCompass, useCompass } from '@state/compass';
+import { allowCompass, useCompassState } from '@state/compass';
 import { changeSettings, useSettings } from '@state/settings';
 import { showToast } from '@state/toast';
 import { ChoiceRow } from '@ui/ChoiceRow';
@@ -12,13 +12,13 @@ type Orientation = Settings['radarOrientation'];
 
 export function useIsHeadingUp(): boolean {
   const isWanted = useSettings((settings) => settings.radarOrientation === 'heading');
-  return useCompass(({ status }) => status === 'present') && isWanted;
+  return useCompassState(({ status }) => status === 'present') && isWanted;
 }
 
 /** Offered only where there is a heading, or where a tap can ask for one. */
 export function OrientationChoice({ style }: { style: StyleProp<ViewStyle> }): ReactElement | null {
   const { t } = useTranslation();
-  const status = useCompass((compass) => compass.status);
+  const status = useCompassState((compass) => compass.status);
   const isHeadingUp = useIsHeadingUp();
   if (status !== 'present' && status !== 'needsTap') return null;
 
@@ -26,7 +26,7 @@ export function OrientationChoice({ style }: { style: StyleProp<ViewStyle> }): R
     changeSettings({ radarOrientation });
     if (radarOrientation === 'north' || status === 'present') return;
     await allowCompass();
-    if (useCompass.getState().status !== 'present') showToast(t('radar.noCompass'));
+    if (useCompassState.getState().status !== 'present') showToast(t('radar.noCompass'));
   }
 
   return (

@@ -15,7 +15,7 @@ import {
 } from '@core/radar/plot';
 import { distanceText, numberText } from '@lib/format';
 import { t } from '@lib/i18n';
-import { useCompass } from '@state/compass';
+import { useCompassState } from '@state/compass';
 import { useSettings } from '@state/settings';
 import { openLandmarkSheet } from '@state/sheets';
 
@@ -46,7 +46,7 @@ export function RadarDisc({ dots, radiusPx, isHeadingUp }: Props): ReactElement 
   const { colors } = useTheme();
   const units = useSettings((settings) => settings.units);
   const radiusM = useSettings((settings) => settings.radiusKm) * 1000;
-  const { liveDeg, restingDeg } = useFacing(useCompass(({ status }) => status === 'present'));
+  const { liveDeg, restingDeg } = useFacing(useCompassState(({ status }) => status === 'present'));
   const turned = useAnimatedStyle(() => ({
     transform: [{ rotate: `${isHeadingUp ? -liveDeg.get() : 0}deg` }],
   }));

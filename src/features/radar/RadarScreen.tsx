@@ -10,6 +10,7 @@ import { RadiusChoice } from '@features/nearby/RadiusChoice';
 import { useEmptyHint } from '@features/nearby/useEmptyHint';
 import { useListed } from '@features/nearby/useListed';
 import { KindChips } from '@features/shell/KindChips';
+import { SceneNotices } from '@features/shell/SceneNotices';
 import { TabFrame } from '@features/shell/TabFrame';
 import { useIsShown } from '@features/shell/useIsShown';
 import { numberText } from '@lib/format';
@@ -51,6 +52,7 @@ function Radar(): ReactElement {
   const controls = (
     <View style={isWide && styles.panel}>
       <View style={styles.choices}>
+        <SceneNotices />
         <View style={styles.counts}>
           <Text variant="bodyMedium" role="status" style={styles.summary}>
             {summary()}

@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SceneNotices } from '@features/shell/SceneNotices';
 import { useFlight } from '@state/flight';
 import { retryLandscape, useLandscape } from '@state/landscape';
 import { retryScene, useScene } from '@state/scene';
@@ -24,7 +25,7 @@ function retry(): void {
   retryLandscape();
 }
 
-export function TerrainNotices(): ReactElement | null {
+export function TerrainNotices(): ReactElement {
   const { t } = useTranslation();
   const isWaiting = useFlight((flight) => flight.isWaiting);
   const reason = useLandscape((state) => state.failure);
@@ -38,5 +39,5 @@ export function TerrainNotices(): ReactElement | null {
       />
     );
   }
-  return isWaiting && !hasSceneFailed ? <Waiting /> : null;
+  return isWaiting && !hasSceneFailed ? <Waiting /> : <SceneNotices />;
 }

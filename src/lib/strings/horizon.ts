@@ -14,6 +14,8 @@ export const horizon = {
   motionDenied:
     'Motion access is off, so drag to look around. Reopen the browser to be asked again.',
   noCompass: 'No compass was found. Drag or use the arrow keys to look around.',
+  fallback:
+    'This device reports no rotation, so labels follow the plain compass and are less steady.',
   noKinds: 'Every kind is filtered out. Choose one below.',
   dismiss: 'Dismiss',
   hold: 'Hold',
