@@ -1,1 +1,1 @@
-export { MapTab as default } from '@features/map/MapTab';
+export { LandmarkMap as default } from '@features/map/LandmarkMap';

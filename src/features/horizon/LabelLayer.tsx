@@ -95,7 +95,7 @@ export function LabelLayer(props: Props): ReactElement {
       <GestureDetector gesture={nearMiss}>
         <View collapsable={false} style={StyleSheet.absoluteFill} />
       </GestureDetector>
-      <View style={[StyleSheet.absoluteFill, styles.labels, { top: -topPx }]}>
+      <View testID="labels" style={[StyleSheet.absoluteFill, styles.labels, { top: -topPx }]}>
         {inOrder.map((label) => (
           <LabelAnchor key={label.geometry.id} label={label} frame={frame} />
         ))}

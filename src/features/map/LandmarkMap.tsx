@@ -29,7 +29,7 @@ import { usePins } from './usePins';
 /** Under this height, as on a phone on its side, the rail lies flat. */
 const LOW_WINDOW_PX = 340;
 
-export function MapTab(): ReactElement {
+export function LandmarkMap(): ReactElement {
   const { t } = useTranslation();
   const { dark: isDark } = useTheme();
   const { view, target, goTo, onSettle, onLayout } = useMapWindow();
