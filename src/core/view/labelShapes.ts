@@ -42,7 +42,7 @@ export interface PlacedLabel {
   stem: Arc;
 }
 
-const GAP_PX = 3;
+const GAP_PX = 2;
 const STEM_RADIUS_PX = 1;
 /** A landmark further than this below the baseline is labelled where it lies. */
 const LONGEST_STEM_PX = 120;

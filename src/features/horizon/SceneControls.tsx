@@ -1,12 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { ThemeProvider } from 'react-native-paper';
 
 import { KindChips } from '@features/shell/KindChips';
 import { SceneNotices } from '@features/shell/SceneNotices';
 import { useSettings } from '@state/settings';
 import { Notice } from '@ui/Notice';
-import { GUTTER } from '@ui/theme';
+import { GUTTER, mossTheme } from '@ui/theme';
 
 import { KeepOut, type KeepOutZones } from './keepOut';
 
@@ -32,7 +33,8 @@ export function SceneControls({ notices, rail, zones, heightPx }: Props): ReactE
     </KeepOut>
   );
   return (
-    <>
+    // Dark in both themes, like all that lies over the picture.
+    <ThemeProvider theme={mossTheme}>
       <View style={styles.row}>
         <KeepOut zones={zones} style={[styles.notices, { maxHeight: heightPx * 0.32 }]}>
           <ScrollView contentContainerStyle={styles.stack}>
@@ -49,7 +51,7 @@ export function SceneControls({ notices, rail, zones, heightPx }: Props): ReactE
         </KeepOut>
         {isShort && railZone}
       </View>
-    </>
+    </ThemeProvider>
   );
 }
 

@@ -5,7 +5,7 @@ import { TOUCH_TARGET } from '@ui/theme';
 
 /** At a font scale of 1. */
 export const LABEL_PX = {
-  thickness: 26,
+  thickness: 24,
   name: 14,
   distance: 12,
   icon: 15,
