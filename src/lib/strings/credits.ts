@@ -28,7 +28,11 @@ export const credits = {
       what: 'Terrain in the starter pack',
       who: 'PRISM Climate Group, Oregon State University; pvlib, from Mapzen terrain tiles (USGS, NOAA).',
     },
-    { what: 'Outlines', who: 'U.S. Census Bureau and Natural Earth. Public domain.' },
+    { what: 'State outlines', who: 'U.S. Census Bureau, through us-atlas. Public domain.' },
+    {
+      what: 'Other countries’ coasts and borders',
+      who: 'Natural Earth, through world-atlas. Public domain.',
+    },
     {
       what: 'Sea level for GPS',
       who: 'EGM96 geoid, NASA and the National Geospatial-Intelligence Agency.',
