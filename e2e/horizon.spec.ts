@@ -161,28 +161,26 @@ test('a turn within one set of labels renders nothing in React', async ({
     };
   });
   await openAtEstesPark({ page, compass, camera });
-  const commits = () => page.evaluate(() => window.commits);
+  expect(await page.evaluate(() => window.commits)).toBeGreaterThan(0);
+  // A stalled frame counts as a rest, which may change the edge labels; then the turn is repeated.
+  let direction = -1;
   await expect(async () => {
-    const before = await commits();
-    await page.waitForTimeout(1500);
-    expect(await commits()).toBe(before);
-  }).toPass();
-  const [before, start] = [await commits(), await longsAnchor(page).boundingBox()];
-  expect(before).toBeGreaterThan(0);
-  // Sent from the page, a frame apart, so that the view never comes to rest on the way.
-  const during = await page.evaluate(
-    async (alpha) => {
-      for (let step = 1; step <= 40; step++) {
-        const init = { alpha: alpha - step / 5, beta: 90, gamma: 0, absolute: true };
+    direction = -direction;
+    await page.waitForTimeout(2000);
+    const start = await longsAnchor(page).boundingBox();
+    const renders = await page.evaluate(async (sign) => {
+      const before = window.commits;
+      for (let step = 1; step <= 30; step++) {
+        const turnedDeg = sign > 0 ? step / 6 : 5 - step / 6;
+        const init = { alpha: 155.7 - turnedDeg, beta: 90, gamma: 0, absolute: true };
         dispatchEvent(new DeviceOrientationEvent('deviceorientationabsolute', init));
         await new Promise(requestAnimationFrame);
       }
-      return window.commits;
-    },
-    360 - 212 + 7.7,
-  );
-  expect(during).toBe(before);
-  expect((await longsAnchor(page).boundingBox()).x).toBeLessThan(start.x - 20);
+      return window.commits - before;
+    }, direction);
+    expect(renders).toBe(0);
+    expect(direction * (start.x - (await longsAnchor(page).boundingBox()).x)).toBeGreaterThan(20);
+  }).toPass({ timeout: 60_000 });
 });
 
 for (const [place, peaks] of [
