@@ -41,6 +41,11 @@ export function terrainKey(south: number, west: number): string {
   return `terrain/${south}/${west}`;
 }
 
+/** A file of their own spares the rest of the region from reading a fine cell's strips. */
+export function stripFile(south: number, west: number): string {
+  return `${regionFile(south, west)}_${south + 90}_${west + 180}`;
+}
+
 /** `pins` are those that reach into the cell. */
 export function terrainCellEntries(grid: TerrainGrid, pins: readonly Pin[] = []): PackEntry[] {
   const { south, west, postsPerDeg, postsM } = grid;
@@ -61,8 +66,7 @@ export function terrainCellEntries(grid: TerrainGrid, pins: readonly Pin[] = [])
   });
   const key = terrainKey(south, west);
   const entries: PackEntry[] = [{ key, file: regionFile(south, west), bytes }];
-  // A file of their own spares the rest of the region from reading them.
-  const file = `${regionFile(south, west)}_${south + 90}_${west + 180}`;
+  const file = stripFile(south, west);
   for (let start = 0; !isCoded && start < postsM.length; start += STRIP_POSTS) {
     const strip = new Uint8Array(postsM.slice(start, start + STRIP_POSTS).buffer);
     entries.push({ key: stripKey(key, start), file, bytes: strip, isStored: true });
