@@ -40,6 +40,7 @@ export const test = base.extend({
 
 /** Runs axe on the page as it stands. */
 export async function expectAccessible(page) {
+  await page.locator('main').first().waitFor({ state: 'attached' });
   const { violations } = await new AxeBuilder({ page }).analyze();
   const found = violations.flatMap(({ id, nodes }) =>
     nodes.map(({ html, failureSummary }) => `${id}: ${html.slice(0, 200)}\n${failureSummary}`),

@@ -25,7 +25,7 @@ export function createPoseFeed(first: Pose | null = null): PoseFeed {
 
   const watchForRest = (earlier: Pose): void => {
     isWatching = true;
-    setTimeout(() => {
+    const check = (): void => {
       isWatching = false;
       const { pose, rested } = store.getState();
       if (!pose || !rested) return;
@@ -35,7 +35,9 @@ export function createPoseFeed(first: Pose | null = null): PoseFeed {
         store.setState({ rested: pose });
       }
       if (movedDeg >= STILL_DEG) watchForRest(pose);
-    }, REST_CHECK_MS);
+    };
+    // After a frame too, or a stall of the whole app would look like a rest.
+    setTimeout(() => requestAnimationFrame(check), REST_CHECK_MS);
   };
 
   return {
