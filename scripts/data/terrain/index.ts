@@ -14,7 +14,7 @@ import { readRaster, type Raster } from './raster';
 
 const WORLD = { south: -90, west: -180, rows: 180, columns: 360 };
 /** From the middle of a landmark's cell. */
-const KEPT_AROUND_M = 300_000;
+const KEPT_AROUND_M = 230_000;
 
 /** The terrain around the landmarks, drawn to their known heights: as entries, and to look up. */
 export async function terrainEntries(
