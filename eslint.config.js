@@ -27,6 +27,11 @@ module.exports = [
   forbid('ui', ['@data/*', '@state/*', '@features/*']),
   forbid('lib', ['@data/*', '@state/*', '@features/*', '@ui/*']),
   {
+    // Jest's mock factories and module resets load modules with require.
+    files: ['**/*.test.*'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
     files: ['*.js', 'test/**/*.js'],
     languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } },
   },

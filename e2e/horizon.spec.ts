@@ -162,7 +162,7 @@ test('a turn within one set of labels renders nothing in React', async ({
   });
   await openAtEstesPark({ page, compass, camera });
   expect(await page.evaluate(() => window.commits)).toBeGreaterThan(0);
-  // A stalled frame counts as a rest, which may change the edge labels; then the turn is repeated.
+  // Slow frames can pass for a rest, which may change the edge labels; then the turn is repeated.
   let direction = -1;
   await expect(async () => {
     direction = -direction;
@@ -170,8 +170,8 @@ test('a turn within one set of labels renders nothing in React', async ({
     const start = await longsAnchor(page).boundingBox();
     const renders = await page.evaluate(async (sign) => {
       const before = window.commits;
-      for (let step = 1; step <= 30; step++) {
-        const turnedDeg = sign > 0 ? step / 6 : 5 - step / 6;
+      for (let step = 1; step <= 12; step++) {
+        const turnedDeg = sign > 0 ? step : 12 - step;
         const init = { alpha: 155.7 - turnedDeg, beta: 90, gamma: 0, absolute: true };
         dispatchEvent(new DeviceOrientationEvent('deviceorientationabsolute', init));
         await new Promise(requestAnimationFrame);
