@@ -9,6 +9,7 @@ const aliases = {
 module.exports = {
   testTimeout: 60000,
   collectCoverageFrom: ['src/core/**/*.ts', '!**/*.d.ts'],
+  // Measure with the core project alone: the two compile differently, so their counts don't merge.
   coverageReporters: ['text-summary'],
   coverageThreshold: { global: { lines: 90, statements: 90, functions: 90, branches: 75 } },
   projects: [
