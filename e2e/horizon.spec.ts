@@ -147,6 +147,27 @@ test('anchors match an independent projection, across north and at any roll', as
   }
 });
 
+test('an anchor 60° up matches the same projection', async ({ page, compass, camera }) => {
+  // 88.96 m south of the Space Needle, whose top is 224 m above sea level.
+  const place = { lat: 47.6197, lon: -122.3493 };
+  const top = { bearing: 0, elevation: Math.atan2(224 - 70, 88.96) / RAD };
+  await camera.allow();
+  await compass.install(place, 0, 60);
+  await page.goto(linkTo('horizon', place, 70, 'msl'));
+  const dot = page.getByTestId('anchor:list:space-needle');
+  await expect(dot).toBeVisible();
+  await expect(page.getByTestId('night-sky')).toHaveCount(0);
+  for (const pose of [
+    [350, 60, 0],
+    [10, 60, 30],
+    [355, 60, 90],
+    [5, 60, -90],
+  ]) {
+    await compass.face(...pose);
+    await expect.poll(() => missDeg(page, dot, top, pose)).toBeLessThan(0.2);
+  }
+});
+
 test('a turn within one set of labels renders nothing in React', async ({
   page,
   compass,
