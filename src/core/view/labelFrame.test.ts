@@ -107,7 +107,9 @@ describe.each([
         const pose = poseOf(pinned.bearingDeg + 20 * random(), pitchDeg, 360 * random() - 180);
         const labels = n % 2 ? layout.withPinned(pinned) : layout.labels;
         const input = inputFor(labels, { lens, keepOut, maxLabels: 80 });
-        const frame = frameLabels(input, pose, {});
+        // As if all were showing already, which lets them come closest to the controls.
+        const showing = Object.fromEntries(input.labels.map(({ id }) => [id, {}]));
+        const frame = frameLabels(input, pose, showing);
         const pills = pillsOf(input, frame);
         drawn += pills.length;
         pills.forEach((pill, i) => {

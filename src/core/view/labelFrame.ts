@@ -1,4 +1,4 @@
-import { clamp, wrap180 } from '@core/geo/angles';
+import { wrap180 } from '@core/geo/angles';
 import type { Pose } from '@core/models/pose';
 
 import type { LabelGeometry } from './labelShapes';
@@ -21,7 +21,6 @@ export interface LabelOnScreen {
   /** From rightward. */
   bodyRad: number;
   isFlipped: boolean;
-  opacity: number;
 }
 
 /** By landmark id; labels that are not drawn are absent. */
@@ -31,14 +30,15 @@ export interface FrameInput {
   /** Best first. */
   labels: readonly LabelGeometry[];
   lens: Lens;
-  /** The controls, which a label fades before it touches. */
+  /** The controls, which a label leaves before it touches. */
   keepOut: readonly RectPx[];
   /** Labels slide out of sight above this line. */
   topPx: number;
   maxLabels: number;
 }
 
-const FADE_PX = 10;
+/** A label needs this much room to appear, and none to stay, so that a shake cannot blink it. */
+const ENTER_PX = 8;
 const PROBES = 8;
 /** Past the nadir text would be upside down. The margin stops a shake from flipping it back. */
 const FLIP_MARGIN_DEG = 12;
@@ -92,9 +92,10 @@ export function frameLabels(input: FrameInput, pose: Pose, previous: LabelFrame)
     const centre = label.isLevel ? foot : { xPx: foot.xPx + halfXPx, yPx: foot.yPx + halfYPx };
     // Enough for a corner that lies between two probes.
     const touchPx = Math.hypot(label.thicknessPx / 2, halfAxisPx / PROBES);
-    const clearPx = clearancePx(centre, halfXPx, halfYPx, touchPx + FADE_PX, keepOut) - touchPx;
-    const opacity = clamp(Math.min(insidePx, clearPx, foot.yPx - topPx) / FADE_PX, 0, 1);
-    if (opacity === 0) continue;
+    const clearPx =
+      clearancePx(centre, halfXPx, halfYPx, touchPx + 2 * ENTER_PX, keepOut) - touchPx;
+    const roomPx = Math.min(insidePx, clearPx, foot.yPx - topPx);
+    if (roomPx <= (previous[label.id] ? 0 : ENTER_PX)) continue;
 
     const stemXPx = foot.xPx - anchor.xPx;
     const stemYPx = foot.yPx - anchor.yPx;
@@ -106,7 +107,6 @@ export function frameLabels(input: FrameInput, pose: Pose, previous: LabelFrame)
       centre,
       bodyRad,
       isFlipped: Math.abs(wrap180(label.bearingDeg - pose.facingDeg)) > flipFromDeg,
-      opacity,
     };
     shown++;
   }

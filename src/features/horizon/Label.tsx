@@ -38,7 +38,7 @@ export const LabelAnchor = memo(function LabelAnchor(
     if (!drawn) return { display: 'none' };
     return {
       display: 'flex',
-      opacity: drawn.opacity * (visible ? 1 : DIMMED_OPACITY),
+      opacity: visible ? 1 : DIMMED_OPACITY,
       transform: [
         { translateX: drawn.anchor.xPx },
         { translateY: drawn.anchor.yPx },
@@ -73,7 +73,7 @@ export const Label = memo(function Label(props: Props): ReactElement {
     if (!drawn) return { display: 'none' };
     return {
       display: 'flex',
-      opacity: drawn.opacity * (isDimmed ? DIMMED_OPACITY : 1),
+      opacity: isDimmed ? DIMMED_OPACITY : 1,
       transform: [
         { translateX: drawn.centre.xPx - lengthPx / 2 },
         { translateY: drawn.centre.yPx - boxPx / 2 },
