@@ -118,15 +118,18 @@ test('anchors match an independent projection, across north and at any roll', as
   page,
   compass,
   camera,
+  gps,
 }) => {
   const [lat, lon] = [40.2548614, -105.6162397];
   await camera.allow();
+  // With location allowed there is no notice for the label to keep clear of.
+  await gps.fix(DENVER);
   await compass.install({ lat, lon }, 0);
   // Due south of the summit: from high up, from its own height, and from below.
   for (const [km, altitude, pitch] of [
     [2, 13000, -80],
-    [20, 4347, 0],
-    [8, 9000, -28],
+    [20, 4347, -2],
+    [8, 9000, -33],
   ]) {
     const place = { lat: lat - km / 111.195, lon };
     const elevation = (Math.atan2(4347 - altitude, km * 1000) - (km * 0.87) / 12742) / RAD;
