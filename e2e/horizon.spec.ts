@@ -184,7 +184,7 @@ test('a turn within one set of labels renders nothing in React', async ({
       onCommitFiberRoot: () => window.commits++,
     };
   });
-  await openAtEstesPark({ page, compass, camera });
+  await openAtEstesPark({ page, compass, camera }, 204);
   expect(await page.evaluate(() => window.commits)).toBeGreaterThan(0);
   // Slow frames can pass for a rest, which may change the edge labels; then the turn is repeated.
   let direction = -1;
@@ -196,7 +196,7 @@ test('a turn within one set of labels renders nothing in React', async ({
       const before = window.commits;
       for (let step = 1; step <= 12; step++) {
         const turnedDeg = sign > 0 ? step : 12 - step;
-        const init = { alpha: 155.7 - turnedDeg, beta: 90, gamma: 0, absolute: true };
+        const init = { alpha: 163.7 - turnedDeg, beta: 90, gamma: 0, absolute: true };
         dispatchEvent(new DeviceOrientationEvent('deviceorientationabsolute', init));
         await new Promise(requestAnimationFrame);
       }
