@@ -60,12 +60,13 @@ test('a refusal gives a toast, and local results stay', async ({ page }) => {
   await expect(hits(page).first()).toHaveAccessibleName(/^Denver, city/);
 });
 
-test('well-known places come first, however they are typed', async ({ page }) => {
+test('well-known places come first, however they are typed', async ({ page, packEdition }) => {
   for (const [query, first] of [
     ['mt rainier', /^Mount Rainier, peak/],
     ['mount st. helens', /^Mount (Saint|St\.) Helens, peak/],
     ['canon city', /^Ca[ñn]on City, city.*Colorado$/],
-    ['haleakala', /^Haleakal[āa]/],
+    // The starter pack holds nothing of this name.
+    ...(packEdition === 'full' ? [['haleakala', /^Haleakal[āa]/]] : []),
     ['springfield il', /^Springfield, city.*Illinois$/],
   ]) {
     await field(page).fill(query);
