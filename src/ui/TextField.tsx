@@ -10,6 +10,7 @@ import {
 import { Text, useTheme } from 'react-native-paper';
 
 import { ErrorText } from './ErrorText';
+import { scaledText } from './textScale';
 import { FONT, GUTTER, TOUCH_TARGET } from './theme';
 
 interface Props extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
@@ -75,7 +76,7 @@ const styles = StyleSheet.create({
     borderRadius: 8,
     fontFamily: FONT.regular,
     // Under 16, Safari zooms the page to the field.
-    fontSize: 16,
+    fontSize: scaledText(16),
   },
   multiline: { minHeight: 112, textAlignVertical: 'top' },
   focused: { outlineStyle: 'solid', outlineWidth: 2, outlineOffset: -1 },

@@ -2,6 +2,8 @@ import { MD3DarkTheme, MD3LightTheme, configureFonts, type MD3Theme } from 'reac
 
 import type { LandmarkKind } from '@core/models/landmark';
 
+import { scaledText } from './textScale';
+
 /** One family a weight: Android cannot pick a weight within a font loaded at run time. */
 export const FONT = { regular: 'Atkinson-Regular', bold: 'Atkinson-Bold' } as const;
 
@@ -18,6 +20,10 @@ const fonts = Object.fromEntries(
       fontFamily: font.fontWeight === '500' ? FONT.bold : FONT.regular,
       fontWeight: 'normal',
       letterSpacing: 0,
+      ...('fontSize' in font && {
+        fontSize: scaledText(font.fontSize),
+        lineHeight: scaledText(font.lineHeight),
+      }),
     },
   ]),
 ) as MD3Theme['fonts'];

@@ -8,7 +8,7 @@ import {
   type RefObject,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 
@@ -18,6 +18,7 @@ import { lensFilling, type SizePx } from '@core/view/projection';
 import { useScene } from '@state/scene';
 import { openLandmarkSheet, useSheets } from '@state/sheets';
 import { CLIPPED } from '@ui/clipped';
+import { useFontScale } from '@ui/textScale';
 import { OVERLAY } from '@ui/theme';
 import { useViewKeys } from '@ui/useViewKeys';
 
@@ -55,7 +56,7 @@ interface Props {
 function Overlay(props: Props & { size: SizePx; view: RefObject<View | null> }): ReactElement {
   const { feed, fovDeg, camera, steering, size, view, panel, onPick = openLandmarkSheet } = props;
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const picture = camera?.picture;
   const lens = useMemo(() => lensFilling(size, fovDeg, picture), [size, fovDeg, picture]);
   const { sightings, skyline, selected } = useShownScene(props.isHeld ?? false);

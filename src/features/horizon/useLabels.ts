@@ -1,5 +1,4 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import type { Sighting } from '@core/models/sighting';
 import type { Skyline } from '@core/models/skyline';
@@ -8,6 +7,7 @@ import { layOutLabels, type Layout } from '@core/view/layout';
 import type { Lens } from '@core/view/projection';
 import { runJob } from '@core/work/job';
 import { useSettings } from '@state/settings';
+import { useFontScale } from '@ui/textScale';
 
 import { labelMetrics } from './labelMetrics';
 
@@ -31,7 +31,7 @@ export function useLabels(
 ): PlacedLabel[] {
   const units = useSettings((settings) => settings.units);
   const maxLabels = useSettings((settings) => settings.maxLabels);
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const [layout, setLayout] = useState<Layout | null>(null);
   const latest = useRef<{ layout: Layout | null; incumbents?: Set<string> }>({ layout: null });
 

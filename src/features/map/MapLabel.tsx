@@ -5,6 +5,7 @@ import type { Landmark } from '@core/models/landmark';
 import { openLandmarkSheet } from '@state/sheets';
 import { Glyph } from '@ui/Glyph';
 import { KIND_GLYPHS } from '@ui/KindIcon';
+import { scaledText } from '@ui/textScale';
 import { FONT, KIND_COLORS, MAP_COLORS, OVERLAY, TOUCH_TARGET } from '@ui/theme';
 
 const TEXT_PX = 13;
@@ -86,8 +87,8 @@ const styles = StyleSheet.create({
   name: {
     flexShrink: 1,
     fontFamily: FONT.bold,
-    fontSize: TEXT_PX,
-    lineHeight: LINE_PX,
+    fontSize: scaledText(TEXT_PX),
+    lineHeight: scaledText(LINE_PX),
     color: OVERLAY.text,
   },
   selectedName: { color: OVERLAY.onSelected },

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { greatCircleM, trueBearingDeg } from '@core/geo/sphere';
 import { thinLabels, type PixelRect } from '@core/map/labels';
@@ -9,6 +8,7 @@ import { spokenSighting } from '@lib/format';
 import { useSettings } from '@state/settings';
 import { openLandmarkSheet, useSheets } from '@state/sheets';
 import { useViewpoint } from '@state/viewpoint';
+import { useFontScale } from '@ui/textScale';
 
 import type { MapPin } from './canvasProps';
 import { LABEL_FOOT_PX, MapLabel, labelSize } from './MapLabel';
@@ -20,7 +20,7 @@ export function usePins(
   candidates: readonly Landmark[],
   obstacles: readonly PixelRect[],
 ): MapPin[] {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { units, maxLabels } = useSettings();
   const selected = useSheets((sheets) => sheets.selected);
   const viewpoint = useViewpoint((state) => state.active);

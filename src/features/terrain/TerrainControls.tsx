@@ -11,6 +11,7 @@ import { bearingText } from '@lib/format';
 import { useFlightCamera } from '@state/flightCamera';
 import { ActionButton } from '@ui/ActionButton';
 import { RoundButton } from '@ui/RoundButton';
+import { useFontScale } from '@ui/textScale';
 import { GUTTER, OVERLAY } from '@ui/theme';
 import { useIsWide } from '@ui/useIsWide';
 
@@ -42,7 +43,8 @@ function Heading(): ReactElement | null {
 export function TerrainControls({ zones }: { zones: KeepOutZones }): ReactElement {
   const { t } = useTranslation();
   const isWide = useIsWide();
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const fontScale = useFontScale();
   const isRoomy = isWide && height > ROOMY_HEIGHT;
   const [isPadOpen, setPadOpen] = useState(isRoomy);
   return (

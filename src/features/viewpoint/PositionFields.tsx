@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { splitPair, type Axis } from '@core/geo/typedCoordinates';
 import { ChoiceRow } from '@ui/ChoiceRow';
 import { TextField } from '@ui/TextField';
+import { useFontScale } from '@ui/textScale';
 import { GUTTER } from '@ui/theme';
 
 import type { Draft, Form } from './draft';
@@ -34,7 +35,7 @@ const HALF_TYPED = ['empty', 'unreadable', 'ambiguous'];
 
 export function PositionFields({ form, wasTried, onChange, onSubmit }: Props): ReactElement {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const [typingIn, setTypingIn] = useState<Field | null>(null);
   const { typed, faults } = form;
   const errors = faultTexts(faults, typed.unit);
