@@ -1,4 +1,3 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
 
 import { openPackFolder } from '../../scripts/packFolder';
@@ -6,6 +5,7 @@ import { fakeCamera, fakeCompass, fakeGps, permissionSwitch } from './devices';
 
 export { expect };
 export { TEST_SITE } from '../../scripts/web/testSite';
+export { expectAccessible } from './audit';
 export * from './places';
 export { CAMERA_PICTURE } from './shared';
 
@@ -37,13 +37,3 @@ export const test = base.extend({
   camera: ({ setPermission }, provide) => provide(fakeCamera(setPermission)),
   gps: ({ devtools, setPermission }, provide) => provide(fakeGps(devtools, setPermission)),
 });
-
-/** Runs axe on the page as it stands. */
-export async function expectAccessible(page) {
-  await page.locator('main').first().waitFor({ state: 'attached' });
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  const found = violations.flatMap(({ id, nodes }) =>
-    nodes.map(({ html, failureSummary }) => `${id}: ${html.slice(0, 200)}\n${failureSummary}`),
-  );
-  expect(found).toEqual([]);
-}
