@@ -11,7 +11,7 @@ import type { Skyline } from '@core/models/skyline';
 import type { Lens } from '@core/view/projection';
 import { PATH_UNITS_PER_PX, frameSkyline, type SkylineFrame } from '@core/view/skylineFrame';
 import { skylineTraces, type SkylineTraces } from '@core/view/skylineTraces';
-import { runJob } from '@core/work/job';
+import { startJob } from '@core/work/startJob';
 import { OVERLAY } from '@ui/theme';
 
 import type { PoseFeed } from './poseFeed';
@@ -51,23 +51,10 @@ function Line({ frame, part, widthPx = 0, ...look }: LineProps): ReactElement {
   );
 }
 
-function useTraces(skyline: Skyline): SkylineTraces | null {
-  const [traces, setTraces] = useState<SkylineTraces | null>(null);
-  useEffect(() => {
-    let isDropped = false;
-    void runJob(skylineTraces(skyline), { isDropped: () => isDropped }).then(
-      (done) => done && !isDropped && setTraces(done),
-    );
-    return () => {
-      isDropped = true;
-    };
-  }, [skyline]);
-  return traces;
-}
-
 /** The terrain's outline and nearer ridges, moved with the pose on the UI thread. */
 export function SkylineLayer({ skyline, feed, lens, isPanorama }: Props): ReactElement {
-  const traces = useTraces(skyline);
+  const [traces, setTraces] = useState<SkylineTraces | null>(null);
+  useEffect(() => startJob(skylineTraces(skyline), setTraces), [skyline]);
   const { shared } = feed;
   const frame = useDerivedValue(() => {
     const pose = shared.get();

@@ -5,7 +5,7 @@ import type { Skyline } from '@core/models/skyline';
 import type { PlacedLabel } from '@core/view/labelShapes';
 import { layOutLabels, type Layout } from '@core/view/layout';
 import type { Lens } from '@core/view/projection';
-import { runJob } from '@core/work/job';
+import { startJob } from '@core/work/startJob';
 import { useSettings } from '@state/settings';
 import { useFontScale } from '@ui/textScale';
 
@@ -36,21 +36,16 @@ export function useLabels(
   const latest = useRef<{ layout: Layout | null; incumbents?: Set<string> }>({ layout: null });
 
   useEffect(() => {
-    let isDropped = false;
     // One survey is published in several steps, and all of them follow the same move.
     const incumbents =
       idsAfterSmallMove(latest.current.layout, sightings) ??
       (sightings.length > 0 ? latest.current.incumbents : undefined);
     const metrics = labelMetrics(units, fontScale);
     const job = layOutLabels({ sightings, skyline, lens, metrics, maxLabels, incumbents });
-    void runJob(job, { isDropped: () => isDropped }).then((done) => {
-      if (!done || isDropped) return;
+    return startJob(job, (done) => {
       latest.current = { layout: done, incumbents };
       setLayout(done);
     });
-    return () => {
-      isDropped = true;
-    };
   }, [sightings, skyline, lens, units, maxLabels, fontScale]);
 
   return useMemo(() => {

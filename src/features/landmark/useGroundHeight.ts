@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import type { LatLon } from '@core/models/position';
 import { loadRelief } from '@core/terrain/relief';
-import { runJob } from '@core/work/job';
+import { startJob } from '@core/work/startJob';
 import { loadPack } from '@data/pack';
 
 /** The terrain's height at a place, in metres; null until it is read, or if it cannot be. */
@@ -10,12 +10,11 @@ export function useGroundHeight(place: LatLon | null): number | null {
   const [found, setFound] = useState<{ place: LatLon; heightM: number } | null>(null);
   useEffect(() => {
     if (!place) return;
-    loadPack()
-      .then((pack) => runJob(loadRelief(pack, place, 0)))
-      .then(
-        (relief) => setFound({ place, heightM: relief.heightAtM(place.lat, place.lon) }),
-        () => setFound(null),
-      );
+    return startJob(
+      loadPack().then((pack) => loadRelief(pack, place, 0)),
+      (relief) => setFound({ place, heightM: relief.heightAtM(place.lat, place.lon) }),
+      () => setFound(null),
+    );
   }, [place]);
   return found && found.place === place ? found.heightM : null;
 }

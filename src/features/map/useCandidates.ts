@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { labelCandidates } from '@core/map/candidates';
 import type { MapWindow } from '@core/map/mercator';
 import type { Landmark } from '@core/models/landmark';
-import { runJob } from '@core/work/job';
+import { startJob } from '@core/work/startJob';
 import { loadPack } from '@data/pack';
 import { retryScene, useScene } from '@state/scene';
 import { useSettings } from '@state/settings';
@@ -25,16 +25,11 @@ export function useCandidates(view: MapWindow | null): Candidates {
 
   useEffect(() => {
     if (!view) return;
-    let isDropped = false;
-    loadPack()
-      .then((pack) => runJob(labelCandidates(pack, view, kinds), { isDropped: () => isDropped }))
-      .then(
-        (landmarks) => !isDropped && landmarks && setFound({ landmarks, failure: null }),
-        (error: Error) => !isDropped && setFound({ landmarks: [], failure: error.message }),
-      );
-    return () => {
-      isDropped = true;
-    };
+    return startJob(
+      loadPack().then((pack) => labelCandidates(pack, view, kinds)),
+      (landmarks) => setFound({ landmarks, failure: null }),
+      ({ message }) => setFound({ landmarks: [], failure: message }),
+    );
   }, [view, kinds, attempt, hasSceneFailed]);
 
   const retry = (): void => {

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { isSearchable } from '@core/search/query';
 import { searchNames, type Hit } from '@core/search/search';
-import { runJob } from '@core/work/job';
+import { startJob } from '@core/work/startJob';
 import { loadPack } from '@data/pack';
 import { useViewpoint } from '@state/viewpoint';
 
@@ -26,17 +26,12 @@ export function useHits(query: string): Answer & { retry: () => void } {
 
   useEffect(() => {
     if (!isWanted) return;
-    let isDropped = false;
     const from = useViewpoint.getState().active;
-    loadPack()
-      .then((pack) => runJob(searchNames(pack, query, from), { isDropped: () => isDropped }))
-      .then(
-        (hits) => isDropped || setAnswer({ hits: hits ?? null, failure: null }),
-        (error: Error) => isDropped || setAnswer({ hits: null, failure: error.message }),
-      );
-    return () => {
-      isDropped = true;
-    };
+    return startJob(
+      loadPack().then((pack) => searchNames(pack, query, from)),
+      (hits) => setAnswer({ hits, failure: null }),
+      ({ message }) => setAnswer({ hits: null, failure: message }),
+    );
   }, [query, isWanted, area, attempt]);
 
   return { ...answer, retry: () => setAttempt(attempt + 1) };
