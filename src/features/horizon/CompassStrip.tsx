@@ -1,6 +1,10 @@
-import { memo, useLayoutEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View, type TextStyle } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
 import { RAD_PER_DEG } from '@core/geo/angles';
@@ -12,9 +16,9 @@ import { CLIPPED } from '@ui/clipped';
 import { LiveText } from '@ui/LiveText';
 import { FONT, OVERLAY } from '@ui/theme';
 
-import { nameView } from './nameView';
 import type { PoseFeed } from './poseFeed';
 import { usePoseText } from './usePoseText';
+import { useRestingName } from './useRestingName';
 
 interface Props {
   feed: PoseFeed;
@@ -25,6 +29,8 @@ interface Props {
 const TICK_PX = 9;
 const MAJOR_DEG = 15;
 const MINOR_DEG = 3;
+const BADGE_PX = 52;
+const NAME_PX = 30;
 
 export function stripHeightPx(fontScale: number): number {
   return TICK_PX + 26 * fontScale;
@@ -34,11 +40,39 @@ function headingText({ facingDeg }: Pose): string {
   return degreesText(wholeBearingDeg(facingDeg));
 }
 
+function spokenHeading(facingDeg: number | null): string {
+  if (facingDeg === null) return t('horizon.compass');
+  return t('horizon.heading', { bearing: bearingText(facingDeg) });
+}
+
 function multiples(stepDeg: number, fromDeg: number, toDeg: number): number[] {
   const first = Math.floor(fromDeg / stepDeg);
   return Array.from(
     { length: Math.ceil(toDeg / stepDeg) - first + 1 },
     (_, i) => (first + i) * stepDeg,
+  );
+}
+
+interface NameProps {
+  deg: number;
+  /** The bearings whose names the heading's badge would cover, wholly or partly. */
+  coveredFromDeg: SharedValue<number>;
+  coveredToDeg: SharedValue<number>;
+  style: TextStyle;
+}
+
+function BearingName({ deg, coveredFromDeg, coveredToDeg, style }: NameProps): ReactElement {
+  const presence = useAnimatedStyle(() => ({
+    opacity: deg >= coveredFromDeg.get() && deg <= coveredToDeg.get() ? 0 : 1,
+  }));
+  const isPoint = deg % 45 === 0;
+  return (
+    <Animated.Text
+      allowFontScaling={false}
+      style={[styles.name, isPoint && styles.point, style, presence]}
+    >
+      {isPoint ? compassPointText(deg) : wholeBearingDeg(deg)}
+    </Animated.Text>
   );
 }
 
@@ -50,17 +84,16 @@ export const CompassStrip = memo(function CompassStrip(props: Props): ReactEleme
   const middlePx = lens.widthPx / 2;
   const reachDeg = middlePx / pxPerDeg + MAJOR_DEG;
   const heading = usePoseText(feed, headingText);
+  const strip = useRestingName(feed, spokenHeading);
 
-  const strip = useRef<View>(null);
-  useLayoutEffect(() => {
-    const rename = (): void => {
-      const { rested } = feed.store.getState();
-      if (!rested || !strip.current) return;
-      nameView(strip.current, t('horizon.heading', { bearing: bearingText(rested.facingDeg) }), '');
-    };
-    rename();
-    return feed.store.subscribe((now, before) => now.rested !== before.rested && rename());
-  }, [feed]);
+  // In whole steps, so that the names are restyled only as one reaches the badge or leaves it.
+  const coveredDeg = (((BADGE_PX + NAME_PX) / 2) * fontScale) / pxPerDeg;
+  const coveredFromDeg = useDerivedValue(
+    () => Math.ceil(((shared.get()?.facingDeg ?? 0) - coveredDeg) / MAJOR_DEG) * MAJOR_DEG,
+  );
+  const coveredToDeg = useDerivedValue(
+    () => Math.floor(((shared.get()?.facingDeg ?? 0) + coveredDeg) / MAJOR_DEG) * MAJOR_DEG,
+  );
 
   // The ticks repeat, so one screen's width of them is enough; a bitmap of all would not fit.
   const ticksPlace = useAnimatedStyle(() => ({
@@ -74,7 +107,7 @@ export const CompassStrip = memo(function CompassStrip(props: Props): ReactEleme
   const ticks = multiples(MINOR_DEG, -reachDeg, reachDeg)
     .map((deg) => `M${middlePx + deg * pxPerDeg} 0v${deg % MAJOR_DEG ? TICK_PX / 2 : TICK_PX}`)
     .join('');
-  const nameWidthPx = 48 * fontScale;
+  const nameWidthPx = NAME_PX * fontScale;
   const line = { fontSize: 13 * fontScale, lineHeight: 22 * fontScale, height: 22 * fontScale };
   return (
     <View
@@ -91,24 +124,23 @@ export const CompassStrip = memo(function CompassStrip(props: Props): ReactEleme
       </Animated.View>
       <Animated.View aria-hidden style={[styles.track, namesPlace]}>
         {multiples(MAJOR_DEG, -reachDeg, 360 + reachDeg).map((deg) => (
-          <Text
+          <BearingName
             key={deg}
-            allowFontScaling={false}
-            style={[
-              styles.name,
-              line,
-              deg % 45 === 0 && styles.point,
-              { width: nameWidthPx, left: middlePx + deg * pxPerDeg - nameWidthPx / 2 },
-            ]}
-          >
-            {deg % 45 === 0 ? compassPointText(deg) : wholeBearingDeg(deg)}
-          </Text>
+            deg={deg}
+            coveredFromDeg={coveredFromDeg}
+            coveredToDeg={coveredToDeg}
+            style={{
+              ...line,
+              width: nameWidthPx,
+              left: middlePx + deg * pxPerDeg - nameWidthPx / 2,
+            }}
+          />
         ))}
       </Animated.View>
       <View style={styles.pointer} />
       <LiveText
         text={heading}
-        style={[styles.badge, line, { width: 52 * fontScale, fontSize: 14 * fontScale }]}
+        style={[styles.badge, line, { width: BADGE_PX * fontScale, fontSize: 14 * fontScale }]}
       />
     </View>
   );

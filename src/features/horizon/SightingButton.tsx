@@ -1,10 +1,9 @@
-import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
   type GestureResponderEvent,
   type StyleProp,
-  type View,
   type ViewStyle,
 } from 'react-native';
 
@@ -14,8 +13,8 @@ import { spokenSighting } from '@lib/format';
 import { t } from '@lib/i18n';
 import { useSettings } from '@state/settings';
 
-import { nameView } from './nameView';
 import type { PoseFeed } from './poseFeed';
+import { useRestingName } from './useRestingName';
 
 interface Props {
   sighting: Sighting;
@@ -27,22 +26,15 @@ interface Props {
 
 const TAP_SLOP_PX = 10;
 
-/** A button in the spoken form. Its turn is renewed when the view rests, not during a turn. */
+/** A button named in the spoken form. */
 export function SightingButton({ sighting, feed, onPick, style, children }: Props): ReactElement {
   const units = useSettings((settings) => settings.units);
-  const button = useRef<View>(null);
+  const button = useRestingName(
+    feed,
+    (facingDeg) => spokenSighting(sighting, units, facingDeg),
+    sighting.visible ? '' : t('landmark.hidden'),
+  );
   const pressedAt = useRef({ pageX: NaN, pageY: NaN });
-
-  useLayoutEffect(() => {
-    const hint = sighting.visible ? '' : t('landmark.hidden');
-    const rename = (): void => {
-      const facingDeg = feed.store.getState().rested?.facingDeg ?? null;
-      if (button.current)
-        nameView(button.current, spokenSighting(sighting, units, facingDeg), hint);
-    };
-    rename();
-    return feed.store.subscribe((now, before) => now.rested !== before.rested && rename());
-  }, [feed, sighting, units]);
 
   // A label follows a drag, so a browser sees a click on it when the drag ends.
   const onPress = ({ nativeEvent }: GestureResponderEvent): void => {
