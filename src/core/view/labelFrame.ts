@@ -3,6 +3,7 @@ import type { Pose } from '@core/models/pose';
 
 import type { LabelGeometry } from './labelShapes';
 import { insetPx, toScreen, viewAxes, type Lens, type ScreenPoint } from './projection';
+import { pointGapPx, segmentGapPx } from './screenGaps';
 
 export interface RectPx {
   x: number;
@@ -17,7 +18,11 @@ export interface LabelOnScreen {
   /** From straight up. */
   stemRad: number;
   stemScale: number;
+  foot: ScreenPoint;
   centre: ScreenPoint;
+  /** The middles of its two round ends. */
+  start: ScreenPoint;
+  end: ScreenPoint;
   /** From rightward. */
   bodyRad: number;
   isFlipped: boolean;
@@ -40,6 +45,8 @@ export interface FrameInput {
 /** A label needs this much room to appear, and none to stay, so that a shake cannot blink it. */
 const ENTER_PX = 8;
 const PROBES = 8;
+const EDGE_GAP_PX = 3;
+const DOT_RADIUS_PX = 5;
 /** Past the nadir text would be upside down. The margin stops a shake from flipping it back. */
 const FLIP_MARGIN_DEG = 12;
 
@@ -68,12 +75,64 @@ function clearancePx(
   return nearestPx;
 }
 
+/** The slide along one of the screen's axes that brings `halfPx` either side of `atPx` into view. */
+function slideInPx(atPx: number, halfPx: number, fromPx: number, toPx: number): number {
+  'worklet';
+  return Math.max(0, fromPx + halfPx - atPx) - Math.max(0, atPx + halfPx - toPx);
+}
+
+/** How far along its own axis a level label slides, to stay whole at the view's edge. */
+function slidePx(
+  label: LabelGeometry,
+  foot: ScreenPoint,
+  bodyRad: number,
+  input: FrameInput,
+): number {
+  'worklet';
+  const halfAxisPx = (label.lengthPx - label.thicknessPx) / 2;
+  const endPx = label.thicknessPx / 2 + EDGE_GAP_PX;
+  const cos = Math.cos(bodyRad);
+  const sin = Math.sin(bodyRad);
+  const { lens, topPx } = input;
+  const wantedPx =
+    Math.abs(cos) >= Math.abs(sin)
+      ? slideInPx(foot.xPx, Math.abs(cos) * halfAxisPx + endPx, 0, lens.widthPx) / cos
+      : slideInPx(foot.yPx, Math.abs(sin) * halfAxisPx + endPx, topPx, lens.heightPx) / sin;
+  // No further than keeps it on its stem.
+  return Math.max(-halfAxisPx, Math.min(halfAxisPx, wantedPx));
+}
+
+/** Whether a label comes within `gapPx` of another's body, stem or dot. */
+function isCrowded(
+  label: LabelGeometry,
+  gapPx: number,
+  labels: readonly LabelGeometry[],
+  frame: LabelFrame,
+): boolean {
+  'worklet';
+  const { start, end, centre } = frame[label.id]!;
+  const radiusPx = label.thicknessPx / 2;
+  for (let i = 0; i < labels.length; i++) {
+    const { id, lengthPx, stemPx } = labels[i]!;
+    const other = frame[id];
+    if (!other || id === label.id) continue;
+    const reachPx = label.lengthPx / 2 + lengthPx + stemPx * other.stemScale + gapPx;
+    if (Math.abs(other.foot.xPx - centre.xPx) > reachPx) continue;
+    if (Math.abs(other.foot.yPx - centre.yPx) > reachPx) continue;
+    if (segmentGapPx(start, end, other.start, other.end) < 2 * radiusPx + gapPx) return true;
+    if (segmentGapPx(start, end, other.anchor, other.foot) < radiusPx + DOT_RADIUS_PX + gapPx)
+      return true;
+  }
+  return false;
+}
+
 /** One frame's work for the labels: a projection of what is already laid out. */
 export function frameLabels(input: FrameInput, pose: Pose, previous: LabelFrame): LabelFrame {
   'worklet';
   const { labels, lens, keepOut, topPx, maxLabels } = input;
   const axes = viewAxes(pose);
   const frame: LabelFrame = {};
+  const slid: LabelGeometry[] = [];
   let shown = 0;
   for (let i = 0; i < labels.length && shown < maxLabels; i++) {
     const label = labels[i]!;
@@ -87,14 +146,21 @@ export function frameLabels(input: FrameInput, pose: Pose, previous: LabelFrame)
 
     const bodyRad = Math.atan2(ahead.yPx - foot.yPx, ahead.xPx - foot.xPx);
     const halfAxisPx = (label.lengthPx - label.thicknessPx) / 2;
-    const halfXPx = Math.cos(bodyRad) * halfAxisPx;
-    const halfYPx = Math.sin(bodyRad) * halfAxisPx;
-    const centre = label.isLevel ? foot : { xPx: foot.xPx + halfXPx, yPx: foot.yPx + halfYPx };
+    const cos = Math.cos(bodyRad);
+    const sin = Math.sin(bodyRad);
+    const halfXPx = cos * halfAxisPx;
+    const halfYPx = sin * halfAxisPx;
+    const alongPx = label.isLevel ? slidePx(label, foot, bodyRad, input) : halfAxisPx;
+    const centre = { xPx: foot.xPx + cos * alongPx, yPx: foot.yPx + sin * alongPx };
     // Enough for a corner that lies between two probes.
     const touchPx = Math.hypot(label.thicknessPx / 2, halfAxisPx / PROBES);
     const clearPx =
       clearancePx(centre, halfXPx, halfYPx, touchPx + 2 * ENTER_PX, keepOut) - touchPx;
-    const roomPx = Math.min(insidePx, clearPx, foot.yPx - topPx);
+    // A slanted label stays while the start of its name can be read.
+    const readYPx = label.isLevel
+      ? centre.yPx - label.thicknessPx / 2
+      : Math.max(centre.yPx, foot.yPx - 2 * label.thicknessPx);
+    const roomPx = Math.min(insidePx, clearPx, readYPx - topPx);
     if (roomPx <= (previous[label.id] ? 0 : ENTER_PX)) continue;
 
     const stemXPx = foot.xPx - anchor.xPx;
@@ -104,11 +170,21 @@ export function frameLabels(input: FrameInput, pose: Pose, previous: LabelFrame)
       anchor,
       stemRad: Math.atan2(stemXPx, -stemYPx),
       stemScale: Math.hypot(stemXPx, stemYPx) / label.stemPx,
+      foot,
       centre,
+      start: { xPx: centre.xPx - halfXPx, yPx: centre.yPx - halfYPx },
+      end: { xPx: centre.xPx + halfXPx, yPx: centre.yPx + halfYPx },
       bodyRad,
       isFlipped: Math.abs(wrap180(label.bearingDeg - pose.facingDeg)) > flipFromDeg,
     };
+    if (label.isLevel && alongPx !== 0) slid.push(label);
     shown++;
+  }
+  // The layout kept no room for a slide, so a label that slid gives way, the lowest rank first.
+  for (let i = slid.length - 1; i >= 0; i--) {
+    const label = slid[i]!;
+    if (isCrowded(label, previous[label.id] ? 0 : ENTER_PX / 2, labels, frame))
+      delete frame[label.id];
   }
   return frame;
 }
@@ -122,14 +198,11 @@ export function labelNear(
 ): string | null {
   let nearest: string | null = null;
   let nearestPx = reachPx;
-  for (const { id, lengthPx, thicknessPx } of labels) {
+  for (const { id } of labels) {
     const drawn = frame[id];
     if (!drawn) continue;
-    const [dxPx, dyPx] = [tap.xPx - drawn.centre.xPx, tap.yPx - drawn.centre.yPx];
-    const [cos, sin] = [Math.cos(drawn.bodyRad), Math.sin(drawn.bodyRad)];
-    const pastEndPx = Math.max(0, Math.abs(dxPx * cos + dyPx * sin) - (lengthPx - thicknessPx) / 2);
     const distancePx = Math.min(
-      Math.hypot(pastEndPx, dyPx * cos - dxPx * sin),
+      pointGapPx(tap, drawn.start, drawn.end),
       Math.hypot(tap.xPx - drawn.anchor.xPx, tap.yPx - drawn.anchor.yPx),
     );
     if (distancePx < nearestPx) [nearest, nearestPx] = [id, distancePx];

@@ -44,8 +44,27 @@ export interface PlacedLabel {
 
 const GAP_PX = 2;
 const STEM_RADIUS_PX = 1;
-/** A landmark further than this below the baseline is labelled where it lies. */
-const LONGEST_STEM_PX = 120;
+/** A view that is fewer label heights than this across, either way, would cut slanted labels. */
+const LEAST_SLANT_ROOM = 12;
+
+interface Slant {
+  slantDeg: number;
+  /** From the baseline to the label's lower end. */
+  liftPx: number;
+  /** A landmark that would need a longer stem is labelled where it lies. */
+  longestStemPx: number;
+}
+
+/** A short view has little sky, so labels lie flatter there, and nearer the skyline. */
+function slantIn({ widthPx, heightPx }: Lens, thicknessPx: number): Slant {
+  const rows = heightPx / thicknessPx;
+  const hasRoom = Math.min(rows, widthPx / thicknessPx) >= LEAST_SLANT_ROOM;
+  return {
+    slantDeg: clamp(5 * rows - 45, 22, 60),
+    liftPx: clamp(2.5 * rows - 28, 6, 22),
+    longestStemPx: hasRoom ? Math.min(120, heightPx / 4.5) : 0,
+  };
+}
 
 /** The ways to attach this sighting's label, best first. */
 export function attachmentsFor(
@@ -54,17 +73,21 @@ export function attachmentsFor(
   lens: Lens,
   { thicknessPx, targetPx }: LabelMetrics,
 ): Attachment[] {
+  const { slantDeg, liftPx, longestStemPx } = slantIn(lens, thicknessPx);
   const shortPx = thicknessPx / 2 + 14;
   const belowBaselinePx = (baselineDeg - sighting.elevationAngleDeg) * RAD_PER_DEG * lens.focalPx;
-  const toBaselinePx = Math.max(0, belowBaselinePx) + shortPx + 8;
+  const toBaselinePx = Math.max(0, belowBaselinePx) + thicknessPx / 2 + liftPx;
   const hanging = { stemPx: -shortPx - 8, slantDeg: 0 };
-  if (toBaselinePx > LONGEST_STEM_PX) {
+  if (toBaselinePx > longestStemPx) {
     const standing = { stemPx: shortPx, slantDeg: 0 };
     if (!sighting.visible) return [standing];
-    return [standing, hanging, { stemPx: shortPx + targetPx, slantDeg: 0 }];
+    return [
+      standing,
+      hanging,
+      { stemPx: shortPx + Math.max(targetPx, thicknessPx + 2 * GAP_PX), slantDeg: 0 },
+    ];
   }
-  // A phone on its side has little sky, so labels lie lower there.
-  const slanted = { stemPx: toBaselinePx, slantDeg: clamp(lens.heightPx / 9, 32, 60) };
+  const slanted = { stemPx: toBaselinePx, slantDeg };
   return sighting.visible && sighting.landmark.kind !== 'peak' ? [slanted, hanging] : [slanted];
 }
 

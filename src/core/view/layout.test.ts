@@ -1,4 +1,12 @@
-import { UPRIGHT, idsOf, layoutOf, scatterSightings, sightingAt, skylineOf } from '@test/view';
+import {
+  SIDEWAYS,
+  UPRIGHT,
+  idsOf,
+  layoutOf,
+  scatterSightings,
+  sightingAt,
+  skylineOf,
+} from '@test/view';
 
 import { labelsClash } from './labelShapes';
 
@@ -79,4 +87,14 @@ test('labels stand above the skyline', () => {
     const clearPx = (((footDeg - ridgeDeg(geometry.bearingDeg)) * Math.PI) / 180) * UPRIGHT.focalPx;
     expect(clearPx).toBeGreaterThan(geometry.thicknessPx / 2);
   }
+});
+
+test('labels lie flatter in a short view, and level where large text leaves no room to slant', () => {
+  const slantDeg = (options) => {
+    const { foot, ahead, isLevel } = layoutOf([sightingAt('peak', 0)], options).labels[0].geometry;
+    return isLevel ? 0 : (Math.atan2(ahead.z - foot.z, ahead.x - foot.x) * 180) / Math.PI;
+  };
+  expect(slantDeg({ lens: UPRIGHT })).toBeCloseTo(60, 0);
+  expect(slantDeg({ lens: SIDEWAYS })).toBeCloseTo(30, 0);
+  expect(slantDeg({ lens: UPRIGHT, scale: 2 })).toBe(0);
 });

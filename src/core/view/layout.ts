@@ -4,7 +4,7 @@ import type { Skyline } from '@core/models/skyline';
 import type { Job } from '@core/work/job';
 
 import { baselineOver } from './baseline';
-import { crowdingFor } from './crowding';
+import { crowdControl } from './crowding';
 import {
   attachmentsFor,
   labelsClash,
@@ -22,6 +22,8 @@ export interface LayoutInput {
   metrics: LabelMetrics;
   /** The most on one screen. */
   maxLabels: number;
+  /** A view in the hand can, and must keep to the cap at any roll. */
+  canRoll?: boolean;
   /** Ids labelled before a small move. They keep their places against rivals of similar rank. */
   incumbents?: ReadonlySet<string>;
 }
@@ -74,7 +76,7 @@ export function* layOutLabels(input: LayoutInput): Job<Layout> {
   const baselineDegAt = baselineOver(input.skyline, input.sightings);
   yield;
   const candidates = inTurn(input);
-  const crowding = crowdingFor(lens);
+  const admit = crowdControl(lens, input.canRoll ?? false);
   const labels: PlacedLabel[] = [];
   const triesByPatch = new Map<number, number>();
   const patchesPerDeg = (RAD_PER_DEG * lens.focalPx) / PATCH_PX;
@@ -106,8 +108,7 @@ export function* layOutLabels(input: LayoutInput): Job<Layout> {
       const label = shapeLabel(sighting, attachment, lengthPx, lens, metrics);
       if (!hasRoom(label)) continue;
       const cap = sighting.visible ? maxLabels : maxLabels * HIDDEN_SHARE_OF_CAP;
-      if (crowding.fullestAt(bearingDeg, elevationAngleDeg) >= cap) return;
-      crowding.add(bearingDeg, elevationAngleDeg);
+      if (!admit(bearingDeg, elevationAngleDeg, cap)) return;
       widestRad = Math.max(widestRad, extentRad(label));
       labels.push(label);
       return;

@@ -34,8 +34,11 @@ test.each([
   expect(sideBeyond(worldVector(bearingDeg, upDeg), bearingDeg, poseOf(0), UPRIGHT)).toBe(side);
 });
 
-test('the best labels beyond a side wait there', () => {
-  const { labels } = layoutOf([40, 0, 330, 20, 30].map((deg) => sightingAt(`at${deg}`, deg)));
+test('the best labels beyond a side wait there, unless they are behind terrain', () => {
+  const { labels } = layoutOf([
+    ...[40, 0, 330, 20, 30].map((deg) => sightingAt(`at${deg}`, deg)),
+    sightingAt('hidden', 320, 0, { visible: false }),
+  ]);
   expect(idsOf(waitingBeyond('right', labels, poseOf(0), UPRIGHT, 2))).toEqual(['at40', 'at20']);
   expect(idsOf(waitingBeyond('left', labels, poseOf(0), UPRIGHT, 2))).toEqual(['at330']);
 });

@@ -42,7 +42,7 @@ export function sideBeyond(
   return point.xPx <= 0 ? 'left' : point.xPx >= lens.widthPx ? 'right' : null;
 }
 
-/** The first labels that wait just outside one side of the view. */
+/** The best landmarks in sight that wait just outside one side of the view. */
 export function waitingBeyond(
   side: Side,
   labels: readonly PlacedLabel[],
@@ -51,6 +51,7 @@ export function waitingBeyond(
   most: number,
 ): PlacedLabel[] {
   return labels
+    .filter(({ sighting }) => sighting.visible)
     .filter(({ geometry }) => sideBeyond(geometry.anchor, geometry.bearingDeg, pose, lens) === side)
     .slice(0, most);
 }

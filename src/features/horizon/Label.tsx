@@ -11,7 +11,7 @@ import { Glyph } from '@ui/Glyph';
 import { KIND_GLYPHS } from '@ui/KindIcon';
 import { FONT, KIND_COLORS, OVERLAY, TOUCH_TARGET } from '@ui/theme';
 
-import { LABEL_PX } from './labelMetrics';
+import { LABEL_PX, wholeLabelPx } from './labelMetrics';
 import type { PoseFeed } from './poseFeed';
 import { SightingButton } from './SightingButton';
 
@@ -66,6 +66,8 @@ export const Label = memo(function Label(props: Props): ReactElement {
   const units = useSettings((settings) => settings.units);
   const scale = thicknessPx / LABEL_PX.thickness;
   const boxPx = isLevel ? Math.max(TOUCH_TARGET, thicknessPx) : thicknessPx;
+  // Within a pixel, since `scale` is not exactly the font scale.
+  const hasDistance = wholeLabelPx(label.sighting, units, scale) <= lengthPx + 1;
   const isDimmed = !visible && !isSelected;
 
   const place = useAnimatedStyle(() => {
@@ -110,16 +112,18 @@ export const Label = memo(function Label(props: Props): ReactElement {
           >
             {landmark.name}
           </Text>
-          <Text
-            numberOfLines={1}
-            allowFontScaling={false}
-            style={[
-              styles.distance,
-              { fontSize: LABEL_PX.distance * scale, color: ink ?? OVERLAY.quietText },
-            ]}
-          >
-            {distanceText(distanceM, units)}
-          </Text>
+          {hasDistance && (
+            <Text
+              numberOfLines={1}
+              allowFontScaling={false}
+              style={[
+                styles.distance,
+                { fontSize: LABEL_PX.distance * scale, color: ink ?? OVERLAY.quietText },
+              ]}
+            >
+              {distanceText(distanceM, units)}
+            </Text>
+          )}
         </View>
       </SightingButton>
     </Animated.View>

@@ -1,4 +1,5 @@
 import type { Units } from '@core/models/settings';
+import type { Sighting } from '@core/models/sighting';
 import type { LabelMetrics } from '@core/view/labelShapes';
 import { distanceText } from '@lib/format';
 import { TOUCH_TARGET } from '@ui/theme';
@@ -13,6 +14,7 @@ export const LABEL_PX = {
   end: 8,
 } as const;
 const LONGEST_PX = 270;
+const VIEW_MARGIN_PX = 8;
 
 /** Advance widths of the bold face from space to tilde, in hundredths of an em. */
 // prettier-ignore
@@ -32,17 +34,33 @@ function widthEm(text: string): number {
   return hundredths / 100;
 }
 
-/** Sizes labels from the font's own table, since the layout cannot wait for them to be drawn. */
-export function labelMetrics(units: Units, fontScale: number): LabelMetrics {
-  const { thickness, name, distance, icon, gap, end } = LABEL_PX;
-  const fixedPx = icon + 2 * gap + 2 * end + 4;
+function nameOnlyPx(name: string): number {
+  return LABEL_PX.icon + LABEL_PX.gap + 2 * LABEL_PX.end + 4 + widthEm(name) * LABEL_PX.name;
+}
+
+/** The length of a label with its name and distance. */
+export function wholeLabelPx(
+  { landmark, distanceM }: Sighting,
+  units: Units,
+  fontScale: number,
+): number {
+  const distancePx = LABEL_PX.gap + widthEm(distanceText(distanceM, units)) * LABEL_PX.distance;
+  return Math.ceil((nameOnlyPx(landmark.name) + distancePx) * fontScale);
+}
+
+/**
+ * Sizes labels from the font's own table, since the layout cannot wait for them to be drawn. One
+ * that would be too long loses its distance before any of its name.
+ */
+export function labelMetrics(units: Units, fontScale: number, viewWidthPx: number): LabelMetrics {
+  const longestPx = Math.min(LONGEST_PX * fontScale, viewWidthPx - VIEW_MARGIN_PX);
   return {
-    thicknessPx: thickness * fontScale,
+    thicknessPx: LABEL_PX.thickness * fontScale,
     targetPx: TOUCH_TARGET,
-    lengthPx({ landmark, distanceM }) {
-      const textPx =
-        widthEm(landmark.name) * name + widthEm(distanceText(distanceM, units)) * distance;
-      return Math.ceil(Math.min(LONGEST_PX, fixedPx + textPx) * fontScale);
+    lengthPx(sighting) {
+      const wholePx = wholeLabelPx(sighting, units, fontScale);
+      if (wholePx <= longestPx) return wholePx;
+      return Math.min(longestPx, Math.ceil(nameOnlyPx(sighting.landmark.name) * fontScale));
     },
   };
 }

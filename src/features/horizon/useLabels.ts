@@ -28,6 +28,7 @@ export function useLabels(
   skyline: Skyline | null,
   lens: Lens,
   pinned: Sighting | null,
+  canRoll = false,
 ): PlacedLabel[] {
   const units = useSettings((settings) => settings.units);
   const maxLabels = useSettings((settings) => settings.maxLabels);
@@ -40,13 +41,13 @@ export function useLabels(
     const incumbents =
       idsAfterSmallMove(latest.current.layout, sightings) ??
       (sightings.length > 0 ? latest.current.incumbents : undefined);
-    const metrics = labelMetrics(units, fontScale);
-    const job = layOutLabels({ sightings, skyline, lens, metrics, maxLabels, incumbents });
+    const metrics = labelMetrics(units, fontScale, lens.widthPx);
+    const job = layOutLabels({ sightings, skyline, lens, metrics, maxLabels, canRoll, incumbents });
     return startJob(job, (done) => {
       latest.current = { layout: done, incumbents };
       setLayout(done);
     });
-  }, [sightings, skyline, lens, units, maxLabels, fontScale]);
+  }, [sightings, skyline, lens, units, maxLabels, canRoll, fontScale]);
 
   return useMemo(() => {
     if (!layout) return [];
