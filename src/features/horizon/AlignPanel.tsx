@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -14,6 +14,7 @@ import { AboveKeyboard } from '@ui/AboveKeyboard';
 import { ActionButton } from '@ui/ActionButton';
 import { ChoiceRow } from '@ui/ChoiceRow';
 import { Sheet } from '@ui/Sheet';
+import { useFontScale } from '@ui/textScale';
 import { useIsWide } from '@ui/useIsWide';
 
 import { AlignInAircraft } from './AlignInAircraft';
@@ -30,17 +31,22 @@ interface Props {
 
 const METHODS = ['outline', 'landmark', 'aircraft'] as const;
 
+/** Beside its control while a few words fit on a line, and otherwise above it. */
+function Hint({ children }: { children: ReactNode }): ReactElement {
+  return <View style={[styles.hint, { flexBasis: 110 * useFontScale() }]}>{children}</View>;
+}
+
 function ByOutline({ steering }: Props): ReactElement {
   const { t } = useTranslation();
   const fovDeg = useSettings((settings) => settings.cameraFovDeg);
   return (
     <View style={styles.row}>
-      <View style={styles.hint}>
+      <Hint>
         <Text variant="bodyMedium">{t('horizon.align.outlineHint')}</Text>
         <Text variant="labelLarge">
           {t('horizon.align.fieldOfView', { angle: degreesText(fovDeg) })}
         </Text>
-      </View>
+      </Hint>
       <SteeringPad steering={steering} mode="align" />
     </View>
   );
@@ -59,15 +65,17 @@ function ByLandmark({ feed, steering, onClose }: Props): ReactElement {
   };
   return (
     <View style={styles.row}>
-      <Text variant="bodyMedium" style={styles.hint}>
-        {t('horizon.align.aimHint', { name: sighting.landmark.name })}
-      </Text>
+      <Hint>
+        <Text variant="bodyMedium">
+          {t('horizon.align.aimHint', { name: sighting.landmark.name })}
+        </Text>
+      </Hint>
       <ActionButton mode="contained" label={t('horizon.align.confirm')} onPress={confirm} />
     </View>
   );
 }
 
-/** Corrects the compass against what the user sees. It stays clear of the middle of the view. */
+/** Corrects the compass against what the user sees. It stays clear of what is aimed at. */
 export function AlignPanel(props: Props): ReactElement {
   const { t } = useTranslation();
   const isWide = useIsWide();
@@ -84,7 +92,7 @@ export function AlignPanel(props: Props): ReactElement {
           title={t('horizon.align.title')}
           action={<ActionButton label={t('horizon.align.reset')} onPress={reset} />}
           onClose={props.onClose}
-          style={isWide ? styles.beside : styles.below}
+          style={isWide ? styles.beside : method !== 'aircraft' && styles.below}
         >
           <ChoiceRow
             label={t('horizon.align.method')}
@@ -106,5 +114,5 @@ const styles = StyleSheet.create({
   below: { maxHeight: '46%' },
   beside: { maxWidth: '44%', maxHeight: '84%' },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
-  hint: { flexGrow: 1, flexShrink: 1, flexBasis: 110, gap: 4 },
+  hint: { flexGrow: 1, flexShrink: 1, gap: 4 },
 });

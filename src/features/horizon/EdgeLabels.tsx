@@ -11,6 +11,7 @@ import { sideBeyond, waitingBeyond, type Side } from '@core/view/offScreen';
 import type { Lens } from '@core/view/projection';
 import { useSettings } from '@state/settings';
 import { Glyph } from '@ui/Glyph';
+import { scaledText } from '@ui/textScale';
 import { FONT, KIND_COLORS, OVERLAY, TOUCH_TARGET } from '@ui/theme';
 
 import { KeepOut, type KeepOutZones } from './keepOut';
@@ -31,7 +32,7 @@ interface Props {
 function EdgeLabel(props: Props & { label: PlacedLabel; place: number }): ReactElement {
   const { side, label, place, feed, lens, frame, onPick } = props;
   const { anchor, bearingDeg } = label.geometry;
-  const { landmark, visible } = label.sighting;
+  const { landmark } = label.sighting;
   const { shared } = feed;
   // The two sides take turns at the room that is left under the cap.
   const roomNeeded = 2 * place + (side === 'left' ? 1 : 2);
@@ -47,11 +48,9 @@ function EdgeLabel(props: Props & { label: PlacedLabel; place: number }): ReactE
     <View style={styles.slot}>
       <Animated.View style={presence}>
         <SightingButton sighting={label.sighting} feed={feed} onPick={onPick} style={styles.button}>
-          <View style={[styles.tab, styles[side], !visible && styles.dimmed]}>
+          <View style={[styles.tab, styles[side]]}>
             <Glyph name={`chevron-${side}`} size={18} color={KIND_COLORS.onDark[landmark.kind]} />
-            <Text numberOfLines={1} maxFontSizeMultiplier={2} style={styles.name}>
-              {landmark.name}
-            </Text>
+            <Text style={styles.name}>{landmark.name}</Text>
           </View>
         </SightingButton>
       </Animated.View>
@@ -84,8 +83,8 @@ export function EdgeLabels(props: Props): ReactElement {
 const styles = StyleSheet.create({
   column: { maxWidth: '48%', alignItems: 'flex-start', pointerEvents: 'box-none' },
   rightColumn: { alignItems: 'flex-end' },
-  slot: { height: TOUCH_TARGET, maxWidth: '100%', pointerEvents: 'box-none' },
-  button: { height: TOUCH_TARGET, justifyContent: 'center', outlineOffset: -4 },
+  slot: { minHeight: TOUCH_TARGET, maxWidth: '100%', pointerEvents: 'box-none' },
+  button: { minHeight: TOUCH_TARGET, justifyContent: 'center', outlineOffset: -4 },
   tab: {
     alignItems: 'center',
     paddingVertical: 4,
@@ -97,21 +96,20 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     paddingRight: 10,
     borderLeftWidth: 0,
-    borderTopRightRadius: 99,
-    borderBottomRightRadius: 99,
+    borderTopRightRadius: 16,
+    borderBottomRightRadius: 16,
   },
   right: {
     flexDirection: 'row-reverse',
     paddingLeft: 10,
     borderRightWidth: 0,
-    borderTopLeftRadius: 99,
-    borderBottomLeftRadius: 99,
+    borderTopLeftRadius: 16,
+    borderBottomLeftRadius: 16,
   },
-  dimmed: { opacity: 0.7 },
   name: {
     flexShrink: 1,
     fontFamily: FONT.regular,
-    fontSize: 13,
+    fontSize: scaledText(13),
     color: OVERLAY.text,
     userSelect: 'none',
   },

@@ -13,6 +13,7 @@ import { turnText } from '@lib/format';
 import { clearSelection } from '@state/sheets';
 import { Glyph } from '@ui/Glyph';
 import { LiveText } from '@ui/LiveText';
+import { scaledText } from '@ui/textScale';
 import { FONT, OVERLAY, TOUCH_TARGET } from '@ui/theme';
 
 import { KeepOut, type KeepOutZones } from './keepOut';
@@ -72,9 +73,7 @@ function Pointer({ sighting, feed, fontScale, zones, onPick }: Props): ReactElem
           <Glyph name="arrow-right-bold" size={28} color={OVERLAY.onSelected} />
         </Animated.View>
         <View style={styles.texts}>
-          <Text numberOfLines={1} style={styles.name}>
-            {landmark.name}
-          </Text>
+          <Text style={styles.name}>{landmark.name}</Text>
           <LiveText
             text={text}
             style={[styles.turn, { fontSize: 16 * fontScale, width: 120 * fontScale }]}
@@ -117,7 +116,7 @@ const styles = StyleSheet.create({
     borderRadius: 26,
   },
   texts: { flexShrink: 1 },
-  name: { fontFamily: FONT.regular, fontSize: 13, color: OVERLAY.onSelected },
+  name: { fontFamily: FONT.regular, fontSize: scaledText(13), color: OVERLAY.onSelected },
   turn: { fontFamily: FONT.bold, color: OVERLAY.onSelected },
   close: {
     width: TOUCH_TARGET,

@@ -30,7 +30,7 @@ import { useKeepOut } from './keepOut';
 import { LabelLayer } from './LabelLayer';
 import { NightSky } from './NightSky';
 import type { PoseFeed } from './poseFeed';
-import { SHORT_VIEW_PX, SceneControls } from './SceneControls';
+import { SceneControls } from './SceneControls';
 import { SkylineLayer } from './SkylineLayer';
 import { StatusTag } from './StatusTag';
 import { steeringGestures, steeringKeys, type Steering } from './steering';
@@ -53,6 +53,8 @@ interface Props {
   panel?: ReactNode;
 }
 
+const SIDES = ['left', 'right'] as const;
+
 function Overlay(props: Props & { size: SizePx; view: RefObject<View | null> }): ReactElement {
   const { feed, fovDeg, camera, steering, size, view, panel, onPick = openLandmarkSheet } = props;
   const { t } = useTranslation();
@@ -60,7 +62,7 @@ function Overlay(props: Props & { size: SizePx; view: RefObject<View | null> }):
   const picture = camera?.picture;
   const lens = useMemo(() => lensFilling(size, fovDeg, picture), [size, fovDeg, picture]);
   const { sightings, skyline, selected } = useShownScene(props.isHeld ?? false);
-  const labels = useLabels(sightings, skyline, lens, selected);
+  const labels = useLabels(sightings, skyline, lens, selected, camera !== undefined);
   const frame = useSharedValue<LabelFrame>({});
   const [keepOut, zones] = useKeepOut(view);
   useEffect(() => zones.remeasure(), [zones, size]);
@@ -73,7 +75,6 @@ function Overlay(props: Props & { size: SizePx; view: RefObject<View | null> }):
 
   const status = isLoading ? t('shell.loading') : props.status;
   const shared = { feed, lens, zones, onPick };
-  const edgeRows = size.heightPx < SHORT_VIEW_PX ? 1 : size.heightPx < 640 ? 2 : 3;
   return (
     <>
       <GestureDetector gesture={steeringGestures(steering, feed, lens)}>
@@ -101,18 +102,24 @@ function Overlay(props: Props & { size: SizePx; view: RefObject<View | null> }):
         {selected && <Guide {...shared} sighting={selected} fontScale={fontScale} />}
       </View>
       {panel || (
-        <View style={styles.bottom}>
-          <View style={styles.edges}>
-            <EdgeLabels {...shared} side="left" labels={labels} frame={frame} most={edgeRows} />
-            <EdgeLabels {...shared} side="right" labels={labels} frame={frame} most={edgeRows} />
-          </View>
-          <SceneControls
-            notices={props.notices}
-            rail={props.rail}
-            zones={zones}
-            heightPx={size.heightPx}
-          />
-        </View>
+        <SceneControls
+          notices={props.notices}
+          rail={props.rail}
+          edges={(rows) =>
+            SIDES.map((side) => (
+              <EdgeLabels
+                key={side}
+                {...shared}
+                side={side}
+                labels={labels}
+                frame={frame}
+                most={rows}
+              />
+            ))
+          }
+          zones={zones}
+          size={size}
+        />
       )}
     </>
   );
@@ -141,11 +148,4 @@ export function Scene(props: Props): ReactElement {
 const styles = StyleSheet.create({
   view: { flex: 1, backgroundColor: OVERLAY.nightSky[0] },
   top: { alignItems: 'center', gap: 4, paddingTop: 4, pointerEvents: 'box-none' },
-  bottom: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
-  edges: {
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    justifyContent: 'space-between',
-    pointerEvents: 'box-none',
-  },
 });

@@ -1,32 +1,51 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 
+import type { SizePx } from '@core/view/projection';
 import { KindChips } from '@features/shell/KindChips';
 import { SceneNotices } from '@features/shell/SceneNotices';
 import { useSettings } from '@state/settings';
 import { Notice } from '@ui/Notice';
-import { GUTTER, mossTheme } from '@ui/theme';
+import { useFontScale } from '@ui/textScale';
+import { GUTTER, TOUCH_TARGET, mossTheme } from '@ui/theme';
 
 import { KeepOut, type KeepOutZones } from './keepOut';
 
 interface Props {
   notices: ReactNode;
   rail: ReactNode;
+  /** The edge labels, in as many rows as there is room for. */
+  edges: (rows: number) => ReactNode;
   zones: KeepOutZones;
-  /** The view's height. */
-  heightPx: number;
+  /** The view's. */
+  size: SizePx;
 }
 
-/** Under this height, the rail lies beside the chips. */
-export const SHORT_VIEW_PX = 440;
+/** A wide view under this height has the rail beside the chips, and notices side by side. */
+const SHORT_VIEW_PX = 440;
+const CHIPS_PX = 60;
+const NOTICE_PX = 64;
+const EDGE_TEXT_PX = 36;
+const SKYLINE_CLEAR_PX = 80;
 
-/** Notices, the rail and the chips, along the foot of the view. */
-export function SceneControls({ notices, rail, zones, heightPx }: Props): ReactElement {
+/** Edge labels stay below the middle of the view, where the skyline is, and a second row well below. */
+function edgeRows(roomPx: number, fontScale: number): number {
+  const rowPx = Math.max(TOUCH_TARGET, EDGE_TEXT_PX * fontScale);
+  if (roomPx >= 2 * rowPx + SKYLINE_CLEAR_PX) return 2;
+  return roomPx >= rowPx / 2 ? 1 : 0;
+}
+
+/** Edge labels, notices, the rail and the chips, in the lower half of the view. */
+export function SceneControls({ notices, rail, edges, zones, size }: Props): ReactElement {
   const { t } = useTranslation();
   const hasKinds = useSettings(({ kinds }) => kinds.length > 0);
-  const isShort = heightPx < SHORT_VIEW_PX;
+  const fontScale = useFontScale();
+  const [controlsPx, setControlsPx] = useState(0);
+  const isShort = size.heightPx < SHORT_VIEW_PX && size.widthPx > 1.5 * size.heightPx;
+  const halfPx = size.heightPx / 2;
+  const noticesPx = Math.max(halfPx - CHIPS_PX - TOUCH_TARGET, NOTICE_PX * fontScale);
   const railZone = (
     <KeepOut zones={zones} style={[styles.rail, isShort && styles.flatRail]}>
       {rail}
@@ -35,27 +54,39 @@ export function SceneControls({ notices, rail, zones, heightPx }: Props): ReactE
   return (
     // Dark in both themes, like all that lies over the picture.
     <ThemeProvider theme={mossTheme}>
-      <View style={styles.row}>
-        <KeepOut zones={zones} style={[styles.notices, { maxHeight: heightPx * 0.32 }]}>
-          <ScrollView contentContainerStyle={styles.stack}>
-            <SceneNotices />
-            {notices}
-            {!hasKinds && <Notice text={t('horizon.noKinds')} />}
-          </ScrollView>
-        </KeepOut>
-        {!isShort && railZone}
-      </View>
-      <View style={[styles.row, styles.chipRow]}>
-        <KeepOut zones={zones} style={styles.chips}>
-          <KindChips />
-        </KeepOut>
-        {isShort && railZone}
+      <View style={styles.foot}>
+        <View style={[styles.row, styles.flush]}>
+          {edges(edgeRows(halfPx - controlsPx, fontScale))}
+        </View>
+        <View
+          onLayout={({ nativeEvent }) => setControlsPx(nativeEvent.layout.height)}
+          style={styles.clear}
+        >
+          <View style={styles.row}>
+            <KeepOut zones={zones} style={[styles.shrink, { maxHeight: noticesPx }]}>
+              <ScrollView contentContainerStyle={[styles.stack, isShort && styles.flatStack]}>
+                <SceneNotices />
+                {notices}
+                {!hasKinds && <Notice text={t('horizon.noKinds')} />}
+              </ScrollView>
+            </KeepOut>
+            {!isShort && railZone}
+          </View>
+          <View style={[styles.row, styles.flush]}>
+            <KeepOut zones={zones} style={styles.shrink}>
+              <KindChips />
+            </KeepOut>
+            {isShort && railZone}
+          </View>
+        </View>
       </View>
     </ThemeProvider>
   );
 }
 
 const styles = StyleSheet.create({
+  foot: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
+  clear: { pointerEvents: 'box-none' },
   row: {
     flexDirection: 'row',
     alignItems: 'flex-end',
@@ -64,10 +95,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER,
     pointerEvents: 'box-none',
   },
-  chipRow: { paddingHorizontal: 0 },
-  notices: { flexShrink: 1 },
-  stack: { gap: 6, alignItems: 'flex-start' },
+  flush: { paddingHorizontal: 0 },
+  shrink: { flexShrink: 1 },
+  stack: { gap: 6 },
+  flatStack: { flexDirection: 'row', flexWrap: 'wrap' },
   rail: { gap: 8 },
   flatRail: { flexDirection: 'row', marginRight: GUTTER, marginBottom: 6 },
-  chips: { flexShrink: 1 },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
+import { scaledText } from '@ui/textScale';
 import { FONT, OVERLAY } from '@ui/theme';
 
 import { KeepOut, type KeepOutZones } from './keepOut';
@@ -21,5 +22,5 @@ const styles = StyleSheet.create({
     borderRadius: 99,
     backgroundColor: OVERLAY.fill,
   },
-  text: { fontFamily: FONT.bold, fontSize: 12, color: OVERLAY.accent },
+  text: { fontFamily: FONT.bold, fontSize: scaledText(12), color: OVERLAY.accent },
 });

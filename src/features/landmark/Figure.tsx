@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 
+import { scaledText } from '@ui/textScale';
+
 /** A measurement over its caption, read out as one. */
 export function Figure({ value, caption }: { value: string; caption: string }): ReactElement {
   const { colors } = useTheme();
@@ -26,5 +28,5 @@ const styles = StyleSheet.create({
     padding: 8,
     borderRadius: 12,
   },
-  value: { fontSize: 18 },
+  value: { fontSize: scaledText(18) },
 });

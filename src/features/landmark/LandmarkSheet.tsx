@@ -82,18 +82,20 @@ export function LandmarkSheet({ landmark }: { landmark: Landmark }): ReactElemen
           onPress={standOn}
           style={styles.action}
         />
-        <ActionButton
-          mode="outlined"
-          label={t('landmark.showOnMap')}
-          onPress={showOnMap}
-          style={styles.action}
-        />
-        <ActionButton
-          mode="outlined"
-          label={t(isSaved ? 'landmark.saved' : 'common.save')}
-          onPress={() => void saveLandmark(landmark)}
-          style={styles.action}
-        />
+        <View style={[styles.row, styles.pair]}>
+          <ActionButton
+            mode="outlined"
+            label={t('landmark.showOnMap')}
+            onPress={showOnMap}
+            style={styles.action}
+          />
+          <ActionButton
+            mode="outlined"
+            label={t(isSaved ? 'landmark.saved' : 'common.save')}
+            onPress={() => void saveLandmark(landmark)}
+            style={styles.action}
+          />
+        </View>
       </View>
     </Sheet>
   );
@@ -101,5 +103,7 @@ export function LandmarkSheet({ landmark }: { landmark: Landmark }): ReactElemen
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  // These two wrap together, so that the main action has the first row to itself.
+  pair: { flexGrow: 1, maxWidth: '100%' },
   action: { flexGrow: 1, paddingHorizontal: 12 },
 });

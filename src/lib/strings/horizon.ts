@@ -1,10 +1,9 @@
 export const horizon = {
   compass: 'Compass',
   heading: 'Heading {{bearing}}',
-  cameraOff: 'The camera is off. Labels still follow the compass.',
-  cameraFailed: 'The camera could not start. Labels still follow the compass.',
-  locationOff:
-    'Location is off, so the labels are for the manual viewpoint, which may not be where you stand.',
+  cameraOff: 'The camera is off.',
+  cameraFailed: 'The camera could not start.',
+  locationOff: 'Location is off, so the labels are for the manual viewpoint.',
   browserSettings:
     'Select the icon at the left of the address bar, and allow it under this site’s permissions.',
   calibrate:
