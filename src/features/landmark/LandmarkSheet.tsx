@@ -51,7 +51,9 @@ export function LandmarkSheet({ landmark }: { landmark: Landmark }): ReactElemen
   const showOnMap = (): void => {
     closeSheet();
     focusMapOn(landmark);
-    router.dismissTo('/map');
+    // Between tabs there is nothing to dismiss, and `dismissTo` then does nothing.
+    if (router.canDismiss()) router.dismissTo('/map');
+    else router.navigate('/map');
   };
 
   return (
