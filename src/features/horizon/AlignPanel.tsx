@@ -26,6 +26,8 @@ import { SteeringPad } from './SteeringPad';
 interface Props {
   feed: PoseFeed;
   steering: Steering;
+  /** Ends Hold, before a change that a held picture cannot show. */
+  onResume: () => void;
   onClose: () => void;
 }
 
@@ -80,7 +82,12 @@ export function AlignPanel(props: Props): ReactElement {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const [method, setMethod] = useState<(typeof METHODS)[number]>('outline');
+  const choose = (chosen: typeof method): void => {
+    if (chosen === 'aircraft') props.onResume();
+    setMethod(chosen);
+  };
   const reset = (): void => {
+    props.onResume();
     resetAlignment();
     if (method === 'outline') props.steering.setFovDeg(CAMERA_FOV_DEG.usual);
   };
@@ -99,7 +106,7 @@ export function AlignPanel(props: Props): ReactElement {
             hideLabel
             value={method}
             choices={METHODS.map((value) => ({ value, label: t(`horizon.align.${value}`) }))}
-            onChange={setMethod}
+            onChange={choose}
           />
           {method === 'outline' && <ByOutline {...props} />}
           {method === 'landmark' && <ByLandmark {...props} />}

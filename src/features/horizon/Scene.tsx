@@ -65,7 +65,8 @@ function Overlay(props: Props & { size: SizePx; view: RefObject<View | null> }):
   const labels = useLabels(sightings, skyline, lens, selected, camera !== undefined);
   const frame = useSharedValue<LabelFrame>({});
   const [keepOut, zones] = useKeepOut(view);
-  useEffect(() => zones.remeasure(), [zones, size]);
+  const hasPanel = Boolean(panel);
+  useEffect(() => zones.remeasure(), [zones, size, hasPanel]);
   const isLoading = useScene(({ status }) => status === 'loading');
   const isTyping = useSheets(({ open }) => open === 'viewpoint');
 
@@ -101,26 +102,26 @@ function Overlay(props: Props & { size: SizePx; view: RefObject<View | null> }):
         {status ? <StatusTag text={status} zones={zones} /> : null}
         {selected && <Guide {...shared} sighting={selected} fontScale={fontScale} />}
       </View>
-      {panel || (
-        <SceneControls
-          notices={props.notices}
-          rail={props.rail}
-          edges={(rows) =>
-            SIDES.map((side) => (
-              <EdgeLabels
-                key={side}
-                {...shared}
-                side={side}
-                labels={labels}
-                frame={frame}
-                most={rows}
-              />
-            ))
-          }
-          zones={zones}
-          size={size}
-        />
-      )}
+      <SceneControls
+        isHidden={hasPanel}
+        notices={props.notices}
+        rail={props.rail}
+        edges={(rows) =>
+          SIDES.map((side) => (
+            <EdgeLabels
+              key={side}
+              {...shared}
+              side={side}
+              labels={labels}
+              frame={frame}
+              most={rows}
+            />
+          ))
+        }
+        zones={zones}
+        size={size}
+      />
+      {panel}
     </>
   );
 }

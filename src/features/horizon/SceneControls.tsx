@@ -18,6 +18,8 @@ interface Props {
   rail: ReactNode;
   /** The edge labels, in as many rows as there is room for. */
   edges: (rows: number) => ReactNode;
+  /** They stay mounted, so that the focus can return to them. */
+  isHidden: boolean;
   zones: KeepOutZones;
   /** The view's. */
   size: SizePx;
@@ -38,7 +40,8 @@ function edgeRows(roomPx: number, fontScale: number): number {
 }
 
 /** Edge labels, notices, the rail and the chips, in the lower half of the view. */
-export function SceneControls({ notices, rail, edges, zones, size }: Props): ReactElement {
+export function SceneControls(props: Props): ReactElement {
+  const { notices, rail, edges, isHidden, zones, size } = props;
   const { t } = useTranslation();
   const hasKinds = useSettings(({ kinds }) => kinds.length > 0);
   const fontScale = useFontScale();
@@ -54,7 +57,7 @@ export function SceneControls({ notices, rail, edges, zones, size }: Props): Rea
   return (
     // Dark in both themes, like all that lies over the picture.
     <ThemeProvider theme={mossTheme}>
-      <View style={styles.foot}>
+      <View style={[styles.foot, isHidden && styles.hidden]}>
         <View style={[styles.row, styles.flush]}>
           {edges(edgeRows(halfPx - controlsPx, fontScale))}
         </View>
@@ -86,6 +89,7 @@ export function SceneControls({ notices, rail, edges, zones, size }: Props): Rea
 
 const styles = StyleSheet.create({
   foot: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
+  hidden: { display: 'none' },
   clear: { pointerEvents: 'box-none' },
   row: {
     flexDirection: 'row',

@@ -69,7 +69,12 @@ export function SensorView(): ReactElement {
       }
       panel={
         isAligning && (
-          <AlignPanel feed={feed} steering={alignment} onClose={() => setIsAligning(false)} />
+          <AlignPanel
+            feed={feed}
+            steering={alignment}
+            onResume={() => setIsHeld(false)}
+            onClose={() => setIsAligning(false)}
+          />
         )
       }
     />

@@ -7,7 +7,7 @@ export const horizon = {
   browserSettings:
     'Select the icon at the left of the address bar, and allow it under this site’s permissions.',
   calibrate:
-    'The compass needs calibration. Move away from metal and wave the phone in a figure 8.',
+    'The compass needs calibration. Move away from metal and wave the phone in a figure 8, or use Align.',
   motionNeedsTap: 'Allow motion access, and the labels will follow the phone.',
   allowMotion: 'Allow motion',
   motionDenied:
