@@ -34,6 +34,16 @@
         outline: 3px solid #b86e00;
         outline-offset: -2px;
       }
+      /* These take the focus only to pass it on. */
+      :where([tabindex='-1']:focus-visible) {
+        outline: none;
+      }
+      /* Paper's ripple ignores its theme's animation scale. */
+      @media (prefers-reduced-motion: reduce) {
+        * {
+          transition: none !important;
+        }
+      }
     </style>
   </head>
   <body>

@@ -26,7 +26,12 @@ export function inspectPage({ dense = ':not(*)', floating = ':not(*)' }) {
     const walker = document.createTreeWalker(element, NodeFilter.SHOW_TEXT);
     const texts = [];
     while (walker.nextNode()) texts.push(walker.currentNode);
-    return texts.filter((text) => wording(text.data) && isDrawn(text.parentElement));
+    return texts.filter(
+      (text) =>
+        wording(text.data) &&
+        isDrawn(text.parentElement) &&
+        !text.parentElement.matches('textarea'),
+    );
   }
 
   /** Whether `box`, drawn inside `element`, sticks out of something that no scrolling gets past. */
@@ -74,7 +79,7 @@ export function inspectPage({ dense = ':not(*)', floating = ':not(*)' }) {
   for (const control of [...scope.querySelectorAll(CONTROL)].filter(isOffered)) {
     const name = control.ariaLabel ?? control.labels?.[0]?.textContent ?? control.textContent;
     const report = (fault) => faults.add(`${fault}: ${name || control.outerHTML.slice(0, 120)}`);
-    const shown = control.matches('textarea') ? undefined : textsIn(control)[0];
+    const shown = textsIn(control)[0];
     if (!wording(name) || /\p{Co}/u.test(name)) report('no name');
     else if (shown && !wording(name).includes(wording(shown.data))) report('name is not its text');
     if (Math.min(control.offsetWidth, control.offsetHeight) < 44 && !control.closest(dense)) {

@@ -5,6 +5,7 @@ import { loadLandscape, suitsView, type Landscape } from '@core/mesh/landscape';
 import type { LatLon } from '@core/models/position';
 import { runJob } from '@core/work/job';
 import { loadPack } from '@data/pack';
+import { failureReason } from '@lib/failureReason';
 
 interface Wish {
   place: LatLon;
@@ -43,7 +44,7 @@ async function loadUntilMet(): Promise<void> {
       if (landscape) useLandscape.setState({ landscape, failure: null });
     }
   } catch (error) {
-    useLandscape.setState({ failure: (error as Error).message });
+    useLandscape.setState({ failure: failureReason(error as Error) });
   } finally {
     isLoading = false;
   }

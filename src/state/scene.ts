@@ -8,6 +8,7 @@ import type { Sighting } from '@core/models/sighting';
 import type { Skyline } from '@core/models/skyline';
 import { runJob } from '@core/work/job';
 import { forgetPack, loadPack } from '@data/pack';
+import { failureReason } from '@lib/failureReason';
 
 import { useSettings } from './settings';
 import { useViewpoint } from './viewpoint';
@@ -61,7 +62,7 @@ function sceneSurveyor(): Surveyor {
         isComplete || useScene.getState().status === 'complete' ? 'complete' : 'partial';
       useScene.setState({ ...rest, status, failure: null, sightings: ofChosenKinds() });
     },
-    onFailure: ({ message }) => useScene.setState({ status: 'failed', failure: message }),
+    onFailure: (error) => useScene.setState({ status: 'failed', failure: failureReason(error) }),
   });
 }
 

@@ -4,8 +4,10 @@ import { Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AboveKeyboard } from './AboveKeyboard';
+import { useFontScale } from './textScale';
 import { GUTTER } from './theme';
 import { useDialogDismiss } from './useDialogDismiss';
+import { useFocusReturn } from './useFocusReturn';
 
 interface Props {
   title: string;
@@ -20,6 +22,8 @@ interface Props {
 export function Dialog({ title, onDismiss, actions, children }: Props): ReactElement {
   const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
+  const maxWidth = 440 * Math.max(1, useFontScale());
+  useFocusReturn();
   return (
     <Modal
       transparent
@@ -39,7 +43,7 @@ export function Dialog({ title, onDismiss, actions, children }: Props): ReactEle
           <ScrollView
             keyboardShouldPersistTaps="handled"
             onAccessibilityEscape={onDismiss}
-            style={[styles.card, { backgroundColor: colors.elevation.level3 }]}
+            style={[styles.card, { maxWidth, backgroundColor: colors.elevation.level3 }]}
             contentContainerStyle={styles.content}
           >
             <Text variant="titleLarge" role="heading">
@@ -62,7 +66,7 @@ const styles = StyleSheet.create({
     padding: GUTTER,
     pointerEvents: 'box-none',
   },
-  card: { flexGrow: 0, width: '100%', maxWidth: 440, borderRadius: 24 },
+  card: { flexGrow: 0, width: '100%', borderRadius: 24 },
   content: { padding: 20, gap: GUTTER },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 8 },
 });

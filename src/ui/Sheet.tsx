@@ -4,7 +4,8 @@ import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 're
 import { Text, useTheme } from 'react-native-paper';
 
 import { BarButton } from './BarButton';
-import { GUTTER } from './theme';
+import { GUTTER, SIDE_SHEET_WIDTH } from './theme';
+import { useFocusReturn } from './useFocusReturn';
 import { useIsWide } from './useIsWide';
 import { useSheetFocus } from './useSheetFocus';
 
@@ -33,6 +34,7 @@ export function Sheet({
   const { colors } = useTheme();
   const isWide = useIsWide();
   const titleRef = useRef<View>(null);
+  useFocusReturn();
   useSheetFocus(titleRef, onClose);
   return (
     <View
@@ -71,8 +73,8 @@ export function Sheet({
 const styles = StyleSheet.create({
   sheet: { position: 'absolute', maxHeight: '94%', borderWidth: 1, overflow: 'hidden' },
   bottom: { left: -1, right: -1, bottom: -1, borderTopLeftRadius: 24, borderTopRightRadius: 24 },
-  side: { left: GUTTER, bottom: GUTTER, width: 392, borderRadius: 24 },
+  side: { left: GUTTER, bottom: GUTTER, width: SIDE_SHEET_WIDTH, borderRadius: 24 },
   content: { padding: 16, gap: GUTTER },
   header: { flexDirection: 'row', alignItems: 'center', gap: GUTTER },
-  titles: { flex: 1, outlineWidth: 0 },
+  titles: { flex: 1 },
 });

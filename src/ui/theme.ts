@@ -9,8 +9,9 @@ export const FONT = { regular: 'Atkinson-Regular', bold: 'Atkinson-Bold' } as co
 
 export const TOUCH_TARGET = 44;
 export const GUTTER = 12;
-/** The widest that a list or form grows. */
-export const COLUMN_WIDTH = 720;
+export const SIDE_SHEET_WIDTH = 392;
+/** The style of a list or form: centred, and never too wide to read. */
+export const COLUMN = { width: '100%', maxWidth: 720, alignSelf: 'center' } as const;
 
 const fonts = Object.fromEntries(
   Object.entries(configureFonts()).map(([variant, font]) => [

@@ -1,13 +1,15 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 
 /**
  * Takes Escape before a sheet under the dialog can. Modal's own handler is left unset: it acts on
  * the key's release, so the Escape that opens a question would also close it.
  */
 export function useDialogDismiss(onDismiss: () => void): (() => void) | undefined {
-  // Modal looks for the opener too late, when a field with `autoFocus` already has the focus.
-  const [opener] = useState(() => document.activeElement as HTMLElement | null);
-  useEffect(() => () => opener?.focus({ preventScroll: true }), [opener]);
+  // When a question takes a form's place, the control that had the focus is gone.
+  useEffect(() => {
+    if (document.activeElement !== document.body) return;
+    document.querySelector<HTMLElement>('[aria-modal] button')?.focus({ preventScroll: true });
+  });
 
   useEffect(() => {
     const onKey = (event: KeyboardEvent): void => {

@@ -51,15 +51,11 @@ export function closestZoomWithin(bbox: Box, tileBudget: number): number {
 
 const SAMPLES_A_SIDE = 9;
 
-/** How much of a window the areas' tiles fill. */
-export function tileCoverage(
-  areas: readonly AreaExtent[],
-  view: MapWindow,
-): 'none' | 'part' | 'all' {
+/** Whether the areas' tiles fill a window. */
+export function tilesFill(areas: readonly AreaExtent[], view: MapWindow): boolean {
   // MapLibre draws raster tiles of the nearest zoom, and enlarges an area's closest ones.
   const viewZoom = Math.round(view.zoom);
   const drawn = areas.filter((area) => area.minZoom <= viewZoom);
-  let covered = 0;
   for (let i = 0; i < SAMPLES_A_SIDE ** 2; i++) {
     const { lat, lon } = placeInWindow(view, {
       xPx: (view.widthPx * (i % SAMPLES_A_SIDE)) / (SAMPLES_A_SIDE - 1),
@@ -71,7 +67,7 @@ export function tileCoverage(
       const [x, , y] = tileRange([lon, lat, lon, lat], zoom);
       return x >= left && x <= right && y >= top && y <= bottom;
     };
-    if (drawn.some(hasTile)) covered++;
+    if (!drawn.some(hasTile)) return false;
   }
-  return covered === 0 ? 'none' : covered < SAMPLES_A_SIDE ** 2 ? 'part' : 'all';
+  return true;
 }

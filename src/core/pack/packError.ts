@@ -1,25 +1,27 @@
-const MESSAGES = {
-  unbuilt: () => 'This build has no data pack. Run "npm run data", then build again.',
-  missing: (file: string) => `The file ${file} is missing.`,
-  unreadable: (file: string) => `The file ${file} could not be loaded.`,
-  webPage: (file: string) => `A web page arrived in place of the file ${file}.`,
-  truncated: (file: string) => `The file ${file} is cut short.`,
-  damaged: (file: string) => `The file ${file} is damaged.`,
-  newer: (file: string) => `The file ${file} needs a newer version of the app.`,
-  older: (file: string) => `The file ${file} is in an older format. Run "npm run data" again.`,
-  mixed: (file: string) => `The file ${file} belongs to a different data pack.`,
+/** i18next templates, which the app's strings take in. */
+export const PACK_FAULT_TEXTS = {
+  unbuilt: 'This build has no data pack. Run "npm run data", then build again.',
+  missing: 'The file {{file}} is missing.',
+  unreadable: 'The file {{file}} could not be loaded.',
+  webPage: 'A web page arrived in place of the file {{file}}.',
+  truncated: 'The file {{file}} is cut short.',
+  damaged: 'The file {{file}} is damaged.',
+  newer: 'The file {{file}} needs a newer version of the app.',
+  older: 'The file {{file}} is in an older format. Run "npm run data" again.',
+  mixed: 'The file {{file}} belongs to a different data pack.',
 };
 
-export type PackFault = keyof typeof MESSAGES;
+export type PackFault = keyof typeof PACK_FAULT_TEXTS;
 
 export class PackError extends Error {
   override readonly name = 'PackError';
 
   constructor(
     readonly fault: PackFault,
-    file: string,
-    detail?: string,
+    readonly file: string,
+    readonly detail?: string,
   ) {
-    super(detail ? `${MESSAGES[fault](file)} (${detail})` : MESSAGES[fault](file));
+    const text = PACK_FAULT_TEXTS[fault].replace('{{file}}', file);
+    super(detail ? `${text} (${detail})` : text);
   }
 }

@@ -10,9 +10,9 @@ import {
   closestZoomWithin,
   countTiles,
 } from '@core/map/tiles';
-import { RADII_KM } from '@core/models/settings';
 import { MAX_NAME_LENGTH, nameFault } from '@core/saved/names';
-import { distanceText, latLonText, numberText } from '@lib/format';
+import { useRadiusChoices } from '@features/nearby/RadiusChoice';
+import { latLonText, numberText } from '@lib/format';
 import { addArea } from '@state/mapAreas';
 import { useMapFocus } from '@state/mapFocus';
 import { useSettings } from '@state/settings';
@@ -41,6 +41,7 @@ export function NewAreaDialog({ name, onNameChange, onClose }: Props): ReactElem
   const { t } = useTranslation();
   const quiet = { color: useTheme().colors.onSurfaceVariant };
   const units = useSettings((settings) => settings.units);
+  const radii = useRadiusChoices();
   const viewpoint = useViewpoint((state) => state.active);
   const lastView = useMapFocus((focus) => focus.lastView);
   const [source, setSource] = useState<'viewpoint' | 'lastView'>('viewpoint');
@@ -115,7 +116,7 @@ export function NewAreaDialog({ name, onNameChange, onClose }: Props): ReactElem
         <ChoiceRow
           label={t('areas.radius', { place: latLonText(viewpoint) })}
           value={radiusKm}
-          choices={RADII_KM.map((value) => ({ value, label: distanceText(value * 1000, units) }))}
+          choices={radii}
           onChange={setRadiusKm}
         />
       )}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { Glyph, type GlyphName } from '@ui/Glyph';
@@ -10,17 +10,16 @@ interface Props {
   icon: GlyphName;
   label: string;
   onPress: () => void;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** A button with words, over the map. */
-export function MapButton({ icon, label, onPress, style }: Props): ReactElement {
+export function MapButton({ icon, label, onPress }: Props): ReactElement {
   return (
     <Pressable
       role="button"
       aria-label={label}
       onPress={onPress}
-      style={({ pressed }) => [styles.button, style, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.button, pressed && styles.pressed]}
     >
       <Glyph name={icon} size={22} color={OVERLAY.accent} />
       <Text variant="labelLarge" style={styles.text}>
@@ -33,7 +32,7 @@ export function MapButton({ icon, label, onPress, style }: Props): ReactElement 
 const styles = StyleSheet.create({
   button: {
     minHeight: ROUND_BUTTON_SIZE,
-    maxWidth: '100%',
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,

@@ -1,9 +1,10 @@
 import { Link } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 
+import { CappedText } from '@ui/CappedText';
 import { Glyph } from '@ui/Glyph';
 import { GUTTER, TOUCH_TARGET } from '@ui/theme';
 
@@ -12,6 +13,8 @@ const CREDITS = [
   ['openStreetMap', 'https://www.openstreetmap.org/copyright'],
   ['improve', 'https://www.mapbox.com/map-feedback/'],
 ] as const;
+/** Their one row, at the usual text size. */
+const CREDITS_PX = 320;
 
 /** Says what the grey grid means. */
 export function GridKey(): ReactElement {
@@ -33,14 +36,19 @@ export function GridKey(): ReactElement {
 export function TileCredits(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const maxScale = useWindowDimensions().width / CREDITS_PX;
   return (
     <View style={styles.credits}>
       {CREDITS.map(([name, href]) => (
         <Link key={name} href={href} target="_blank" rel="noreferrer" asChild>
           <Pressable style={styles.link}>
-            <Text variant="bodySmall" style={[styles.credit, { backgroundColor: colors.surface }]}>
+            <CappedText
+              variant="bodySmall"
+              maxScale={maxScale}
+              style={[styles.credit, { backgroundColor: colors.surface }]}
+            >
               {t(`map.credits.${name}`)}
-            </Text>
+            </CappedText>
           </Pressable>
         </Link>
       ))}
@@ -63,11 +71,11 @@ const styles = StyleSheet.create({
   credits: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: 2,
+    columnGap: 1,
     marginTop: -8,
     paddingHorizontal: GUTTER,
     pointerEvents: 'box-none',
   },
   link: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
-  credit: { paddingHorizontal: 4, borderRadius: 4 },
+  credit: { paddingHorizontal: 3, borderRadius: 4 },
 });

@@ -5,6 +5,7 @@ import type { MapWindow } from '@core/map/mercator';
 import type { Landmark } from '@core/models/landmark';
 import { startJob } from '@core/work/startJob';
 import { loadPack } from '@data/pack';
+import { failureReason } from '@lib/failureReason';
 import { retryScene, useScene } from '@state/scene';
 import { useSettings } from '@state/settings';
 
@@ -28,7 +29,7 @@ export function useCandidates(view: MapWindow | null): Candidates {
     return startJob(
       loadPack().then((pack) => labelCandidates(pack, view, kinds)),
       (landmarks) => setFound({ landmarks, failure: null }),
-      ({ message }) => setFound({ landmarks: [], failure: message }),
+      (error) => setFound({ landmarks: [], failure: failureReason(error) }),
     );
   }, [view, kinds, attempt, hasSceneFailed]);
 

@@ -4,6 +4,7 @@ import { greatCircleM, trueBearingDeg } from '@core/geo/sphere';
 import { thinLabels, type PixelRect } from '@core/map/labels';
 import type { MapWindow } from '@core/map/mercator';
 import type { Landmark } from '@core/models/landmark';
+import { useFacing } from '@features/radar/useFacing';
 import { spokenSighting } from '@lib/format';
 import { useSettings } from '@state/settings';
 import { openLandmarkSheet, useSheets } from '@state/sheets';
@@ -22,6 +23,7 @@ export function usePins(
 ): MapPin[] {
   const fontScale = useFontScale();
   const { units, maxLabels } = useSettings();
+  const { restingDeg } = useFacing(view !== null);
   const selected = useSheets((sheets) => sheets.selected);
   const viewpoint = useViewpoint((state) => state.active);
 
@@ -35,7 +37,7 @@ export function usePins(
   const labels = labelled.map((landmark) => {
     const distanceM = greatCircleM(viewpoint, landmark);
     const bearingDeg = trueBearingDeg(viewpoint, landmark);
-    const spoken = spokenSighting({ landmark, distanceM, bearingDeg }, units, null);
+    const spoken = spokenSighting({ landmark, distanceM, bearingDeg }, units, restingDeg);
     const isSelected = landmark.id === selected?.id;
     return {
       id: landmark.id,

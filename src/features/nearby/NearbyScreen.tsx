@@ -11,7 +11,9 @@ import { PageFrame } from '@features/shell/PageFrame';
 import { numberText } from '@lib/format';
 import { BlankState } from '@ui/BlankState';
 import { ChoiceRow } from '@ui/ChoiceRow';
-import { COLUMN_WIDTH, GUTTER, TOUCH_TARGET } from '@ui/theme';
+import { COLUMN, GUTTER, TOUCH_TARGET } from '@ui/theme';
+import { TwoPanes } from '@ui/TwoPanes';
+import { useIsWide } from '@ui/useIsWide';
 
 import { HiddenToggle } from './HiddenToggle';
 import { NearbyRow } from './NearbyRow';
@@ -25,14 +27,15 @@ export function NearbyScreen(): ReactElement {
   const { t } = useTranslation();
   const { sightings, hiddenCount, isLoading, isEmpty } = useListed();
   const emptyHint = useEmptyHint(hiddenCount);
+  const isWide = useIsWide();
   const [measure, setMeasure] = useState<Measure>('distanceM');
   const rows = useMemo(() => sortedBy(sightings, measure), [sightings, measure]);
 
-  const header = (
+  const controls = (
     <View>
       <View style={styles.choices}>
         <SceneNotices />
-        <RadiusChoice />
+        <RadiusChoice hideLabel />
         <ChoiceRow<Measure>
           hideLabel
           label={t('nearby.order')}
@@ -44,7 +47,7 @@ export function NearbyScreen(): ReactElement {
           onChange={setMeasure}
         />
       </View>
-      <KindChips />
+      <KindChips wrap={isWide} />
       <View style={styles.counts}>
         <Text variant="titleSmall" role="status">
           {isLoading
@@ -56,28 +59,29 @@ export function NearbyScreen(): ReactElement {
     </View>
   );
 
+  const list = (
+    <FlatList
+      data={rows}
+      keyExtractor={({ landmark }) => landmark.id}
+      renderItem={renderRow}
+      initialNumToRender={14}
+      windowSize={7}
+      ListHeaderComponent={isWide ? null : controls}
+      ListEmptyComponent={
+        isEmpty ? <BlankState icon="binoculars" title={t('nearby.empty')} hint={emptyHint} /> : null
+      }
+      contentContainerStyle={styles.column}
+    />
+  );
   return (
     <PageFrame title={t('screens.nearby')}>
-      <FlatList
-        data={rows}
-        keyExtractor={({ landmark }) => landmark.id}
-        renderItem={renderRow}
-        initialNumToRender={14}
-        windowSize={7}
-        ListHeaderComponent={header}
-        ListEmptyComponent={
-          isEmpty ? (
-            <BlankState icon="binoculars" title={t('nearby.empty')} hint={emptyHint} />
-          ) : null
-        }
-        contentContainerStyle={styles.column}
-      />
+      {isWide ? <TwoPanes side={controls}>{list}</TwoPanes> : list}
     </PageFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  column: { flexGrow: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+  column: { ...COLUMN, flexGrow: 1 },
   choices: { gap: 8, paddingHorizontal: GUTTER, paddingTop: GUTTER },
   counts: {
     minHeight: TOUCH_TARGET,

@@ -1,22 +1,25 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RADII_KM } from '@core/models/settings';
+import { RADII_KM, type Settings } from '@core/models/settings';
 import { distanceText } from '@lib/format';
 import { changeSettings, useSettings } from '@state/settings';
 import { ChoiceRow } from '@ui/ChoiceRow';
 
-export function RadiusChoice(): ReactElement {
-  const { t } = useTranslation();
-  const radiusKm = useSettings((settings) => settings.radiusKm);
+export function useRadiusChoices(): { value: Settings['radiusKm']; label: string }[] {
   const units = useSettings((settings) => settings.units);
+  return RADII_KM.map((value) => ({ value, label: distanceText(value * 1000, units) }));
+}
+
+export function RadiusChoice({ hideLabel }: { hideLabel?: boolean }): ReactElement {
+  const { t } = useTranslation();
   return (
     <ChoiceRow
-      hideLabel
+      hideLabel={hideLabel}
       label={t('nearby.radius')}
-      value={radiusKm}
-      choices={RADII_KM.map((value) => ({ value, label: distanceText(value * 1000, units) }))}
-      onChange={(value) => changeSettings({ radiusKm: value })}
+      value={useSettings((settings) => settings.radiusKm)}
+      choices={useRadiusChoices()}
+      onChange={(radiusKm) => changeSettings({ radiusKm })}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import { Text, useTheme } from 'react-native-paper';
+import { useTheme } from 'react-native-paper';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import type { Units } from '@core/models/settings';
@@ -15,9 +15,9 @@ import {
 } from '@core/radar/plot';
 import { distanceText, numberText } from '@lib/format';
 import { t } from '@lib/i18n';
-import { useCompassState } from '@state/compass';
 import { useSettings } from '@state/settings';
 import { openLandmarkSheet } from '@state/sheets';
+import { CappedText } from '@ui/CappedText';
 
 import { RadarDot } from './RadarDot';
 import { RadarRings } from './RadarRings';
@@ -26,6 +26,8 @@ import { useFacing } from './useFacing';
 /** Room outside the outer ring for the north marker. */
 export const RIM_PX = 26;
 const MARK_BOX_PX = 120;
+/** The gap between rings that their labels need, at the usual text size. */
+const RING_TEXT_PX = 22;
 const RING_SHARES = Array.from({ length: RING_COUNT }, (_, ring) => (ring + 1) / RING_COUNT);
 
 interface Props {
@@ -46,7 +48,7 @@ export function RadarDisc({ dots, radiusPx, isHeadingUp }: Props): ReactElement 
   const { colors } = useTheme();
   const units = useSettings((settings) => settings.units);
   const radiusM = useSettings((settings) => settings.radiusKm) * 1000;
-  const { liveDeg, restingDeg } = useFacing(useCompassState(({ status }) => status === 'present'));
+  const { liveDeg, restingDeg } = useFacing();
   const turned = useAnimatedStyle(() => ({
     transform: [{ rotate: `${isHeadingUp ? -liveDeg.get() : 0}deg` }],
   }));
@@ -82,12 +84,7 @@ export function RadarDisc({ dots, radiusPx, isHeadingUp }: Props): ReactElement 
       style={[styles.disc, { width: centrePx * 2, height: centrePx * 2 }]}
     >
       <RadarRings centrePx={centrePx} ringsPx={ringsPx} radiusPx={radiusPx} />
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        onPress={pickNearest}
-        style={[StyleSheet.absoluteFill, styles.taps]}
-      />
+      <Pressable aria-hidden tabIndex={-1} onPress={pickNearest} style={StyleSheet.absoluteFill} />
       <Animated.View style={[StyleSheet.absoluteFill, turned]} pointerEvents="box-none">
         {mark(
           'north',
@@ -98,22 +95,22 @@ export function RadarDisc({ dots, radiusPx, isHeadingUp }: Props): ReactElement 
             aria-label={t('radar.northMarker')}
             style={[styles.north, { backgroundColor: colors.primary }]}
           >
-            <Text variant="labelLarge" allowFontScaling={false} style={{ color: colors.onPrimary }}>
+            <CappedText variant="labelLarge" maxScale={1} style={{ color: colors.onPrimary }}>
               {t('radar.northMark')}
-            </Text>
+            </CappedText>
           </View>,
         )}
         {RING_SHARES.map((share) =>
           mark(
             String(share),
             pointAt(labelBearingDeg, share * radiusPx),
-            <Text
+            <CappedText
               variant="labelMedium"
-              maxFontSizeMultiplier={1.5}
+              maxScale={radiusPx / RING_COUNT / RING_TEXT_PX}
               style={[styles.ringText, { backgroundColor: colors.surface }]}
             >
               {ringText(share * radiusM, units)}
-            </Text>,
+            </CappedText>,
           ),
         )}
         {dots.map((dot) => (
@@ -134,7 +131,6 @@ export function RadarDisc({ dots, radiusPx, isHeadingUp }: Props): ReactElement 
 const styles = StyleSheet.create({
   // The corners of the turning layer must not make the page scroll.
   disc: { position: 'absolute', overflow: 'hidden' },
-  taps: { outlineWidth: 0 },
   mark: {
     position: 'absolute',
     width: MARK_BOX_PX,

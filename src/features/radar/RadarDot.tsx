@@ -40,6 +40,7 @@ export function RadarDot({ dot, centrePx, uprightDeg, headingDeg, units }: Props
           transform: [{ rotate: `${uprightDeg}deg` }],
           backgroundColor: visible ? color : colors.surface,
           borderColor: visible ? colors.surface : color,
+          outlineColor: colors.onSurface,
         },
         (isSelected || pressed) && { zIndex: 1, boxShadow: `0 0 0 3px ${colors.onSurface}` },
       ]}
@@ -56,6 +57,7 @@ const styles = StyleSheet.create({
     height: SIZE_PX,
     borderRadius: SIZE_PX / 2,
     borderWidth: 1,
+    outlineOffset: 0,
     alignItems: 'center',
     justifyContent: 'center',
   },

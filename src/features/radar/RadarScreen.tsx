@@ -17,6 +17,7 @@ import { numberText } from '@lib/format';
 import { useSettings } from '@state/settings';
 import { ActionButton } from '@ui/ActionButton';
 import { GUTTER, TOUCH_TARGET } from '@ui/theme';
+import { TwoPanes } from '@ui/TwoPanes';
 import { useIsWide } from '@ui/useIsWide';
 
 import { OrientationChoice, useIsHeadingUp } from './OrientationChoice';
@@ -59,7 +60,7 @@ function Radar(): ReactElement {
           </Text>
           <HiddenToggle count={hiddenCount} />
         </View>
-        <RadiusChoice />
+        <RadiusChoice hideLabel />
         <View style={styles.row}>
           <OrientationChoice style={styles.grow} />
           <ActionButton
@@ -86,10 +87,7 @@ function Radar(): ReactElement {
   );
 
   return isWide ? (
-    <View style={styles.wide}>
-      <ScrollView style={styles.side}>{controls}</ScrollView>
-      {disc}
-    </View>
+    <TwoPanes side={controls}>{disc}</TwoPanes>
   ) : (
     <ScrollView contentContainerStyle={styles.narrow}>
       {controls}
@@ -100,9 +98,6 @@ function Radar(): ReactElement {
 
 const styles = StyleSheet.create({
   narrow: { flexGrow: 1, flexDirection: 'column-reverse' },
-  wide: { flex: 1, flexDirection: 'row' },
-  // As wide as the sheet that opens over it, which leaves the disc clear.
-  side: { flexGrow: 0, width: 416 },
   panel: { paddingTop: GUTTER },
   stage: { flex: 1, minHeight: 260, margin: 4, alignItems: 'center', justifyContent: 'center' },
   choices: { gap: 8, paddingHorizontal: GUTTER },

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 
 import { wrap180 } from '@core/geo/angles';
-import { holdCompass } from '@state/compass';
+import { holdCompass, useCompassState } from '@state/compass';
 import { usePose } from '@state/pose';
 
 const REST_CHECK_MS = 400;
@@ -20,8 +20,9 @@ function isNear(aDeg: number | null, bDeg: number | null): boolean {
   return Math.abs(wrap180(aDeg - bDeg)) < REST_WITHIN_DEG;
 }
 
-/** Holds the compass for as long as the caller is mounted and `isWanted`. */
-export function useFacing(isWanted: boolean): Facing {
+/** Holds the compass for as long as the caller is mounted and `isShown`. */
+export function useFacing(isShown = true): Facing {
+  const isWanted = useCompassState(({ status }) => status === 'present') && isShown;
   const liveDeg = useSharedValue(0);
   const [restingDeg, setRestingDeg] = useState<number | null>(null);
 

@@ -1,14 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 
 import { TabFrame } from '@features/shell/TabFrame';
 import { restoreSaved, useSaved } from '@state/saved';
 import { ActionButton } from '@ui/ActionButton';
 import { BlankState } from '@ui/BlankState';
 import { Notice } from '@ui/Notice';
-import { COLUMN_WIDTH, GUTTER } from '@ui/theme';
+import { COLUMN, GUTTER } from '@ui/theme';
 
 import { EntryCard } from './EntryCard';
 import { EntryDialog, type EntryTask } from './EntryDialog';
@@ -17,25 +16,20 @@ function UnreadNotices(): ReactElement {
   const { t } = useTranslation();
   const unread = useSaved((state) => state.unread);
   return (
-    <>
+    <View style={styles.notices}>
       {(['damaged', 'newer'] as const)
         .filter((fault) => unread[fault] > 0)
         .map((fault) => (
-          <View key={fault} style={[styles.column, styles.notice]}>
-            <Notice text={t(`saved.unread.${fault}`, { count: unread[fault] })} />
-          </View>
+          <Notice key={fault} text={t(`saved.unread.${fault}`, { count: unread[fault] })} />
         ))}
-    </>
+    </View>
   );
 }
 
-function Entries({ onTask }: { onTask: (task: EntryTask) => void }): ReactElement {
+function NoEntries(): ReactElement {
   const { t } = useTranslation();
   const status = useSaved((state) => state.status);
-  const entries = useSaved((state) => state.entries);
-  if (status === 'loading') {
-    return <ActivityIndicator accessibilityLabel={t('saved.loading')} style={styles.fill} />;
-  }
+  if (status === 'loading') return <Notice text={t('saved.loading')} />;
   if (status === 'failed') {
     return (
       <BlankState
@@ -51,39 +45,33 @@ function Entries({ onTask }: { onTask: (task: EntryTask) => void }): ReactElemen
       </BlankState>
     );
   }
-  if (entries.length === 0) {
-    return (
-      <BlankState icon="bookmark-outline" title={t('saved.empty')} hint={t('saved.emptyHint')} />
-    );
-  }
   return (
-    <FlatList
-      testID="saved-list"
-      data={entries}
-      keyExtractor={(entry) => entry.id}
-      renderItem={({ item }) => <EntryCard entry={item} onTask={onTask} />}
-      // Each card has gestures of its own, so few are kept beyond the screen.
-      windowSize={5}
-      maxToRenderPerBatch={3}
-      contentContainerStyle={[styles.column, styles.list]}
-    />
+    <BlankState icon="bookmark-outline" title={t('saved.empty')} hint={t('saved.emptyHint')} />
   );
 }
 
 export function SavedScreen(): ReactElement {
+  const entries = useSaved((state) => state.entries);
   const [task, setTask] = useState<EntryTask | null>(null);
   return (
     <TabFrame>
-      <UnreadNotices />
-      <Entries onTask={setTask} />
+      <FlatList
+        testID="saved-list"
+        data={entries}
+        renderItem={({ item }) => <EntryCard entry={item} onTask={setTask} />}
+        // Each card has a gesture of its own, so few are kept beyond the screen.
+        windowSize={5}
+        maxToRenderPerBatch={3}
+        ListHeaderComponent={UnreadNotices}
+        ListEmptyComponent={NoEntries}
+        contentContainerStyle={styles.list}
+      />
       {task && <EntryDialog {...task} onClose={() => setTask(null)} />}
     </TabFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center', padding: GUTTER },
-  notice: { paddingBottom: 0 },
-  list: { gap: 8 },
+  list: { ...COLUMN, flexGrow: 1, gap: 8, padding: GUTTER },
+  notices: { gap: 8 },
 });

@@ -11,10 +11,6 @@ jest.mock('expo-font', () => ({
   ...jest.requireActual('expo-font'),
   useFonts: () => [true, null],
 }));
-// The source, as Metro takes it: in the built copy, Babel can't find the gestures' worklets.
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
-  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
-);
 jest.mock('@data/pack', () => ({ loadPack: () => new Promise(() => {}) }));
 jest.mock('expo-location', () => ({
   getForegroundPermissionsAsync: async () => ({ status: 'denied' }),

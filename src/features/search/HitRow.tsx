@@ -8,6 +8,7 @@ import { landmarkOf } from '@core/search/resolve';
 import type { Hit } from '@core/search/search';
 import { runJob } from '@core/work/job';
 import { loadPack } from '@data/pack';
+import { failureReason } from '@lib/failureReason';
 import { distanceText, spokenSighting } from '@lib/format';
 import { t } from '@lib/i18n';
 import { useSettings } from '@state/settings';
@@ -25,7 +26,7 @@ async function openHit(hit: Hit): Promise<void> {
   try {
     openLandmarkSheet(await runJob(landmarkOf(await loadPack(), hit)));
   } catch (error) {
-    showToast(t('shell.dataFailed', { reason: (error as Error).message }));
+    showToast(t('shell.dataFailed', { reason: failureReason(error as Error) }));
   }
 }
 

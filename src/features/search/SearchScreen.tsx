@@ -10,7 +10,9 @@ import { AboveKeyboard } from '@ui/AboveKeyboard';
 import { ActionButton } from '@ui/ActionButton';
 import { BlankState } from '@ui/BlankState';
 import { TextField } from '@ui/TextField';
-import { COLUMN_WIDTH, GUTTER } from '@ui/theme';
+import { COLUMN, GUTTER } from '@ui/theme';
+import { TwoPanes } from '@ui/TwoPanes';
+import { useIsWide } from '@ui/useIsWide';
 
 import { HitRow } from './HitRow';
 import { OnlinePlaces } from './OnlinePlaces';
@@ -21,6 +23,7 @@ const renderRow: ListRenderItem<Hit> = ({ item }) => <HitRow hit={item} />;
 
 export function SearchScreen(): ReactElement {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   const [query, setQuery] = useState('');
   const { hits, failure, retry } = useHits(query);
   const isTooLong = query.length > MAX_QUERY_LENGTH;
@@ -47,51 +50,73 @@ export function SearchScreen(): ReactElement {
   }
 
   const count = hits?.length ?? 0;
+  const online = <OnlinePlaces query={onlineQuery} />;
   const header = (
     <View>
-      <OnlinePlaces query={onlineQuery} />
+      {!isWide && online}
       {count > 0 && (
         <SectionTitle text={t(count < MAX_RESULTS ? 'search.count' : 'search.best', { count })} />
       )}
     </View>
   );
 
+  const field = (
+    <TextField
+      autoFocus
+      autoCapitalize="none"
+      autoComplete="off"
+      autoCorrect={false}
+      clearButtonMode="while-editing"
+      inputMode="search"
+      enterKeyHint="search"
+      label={t('search.field')}
+      error={isTooLong ? t('search.tooLong', { limit: MAX_QUERY_LENGTH }) : undefined}
+      value={query}
+      onChangeText={(text) => {
+        setQuery(text);
+        closeSheet();
+      }}
+      style={styles.field}
+    />
+  );
+  const list = (
+    <FlatList
+      data={hits}
+      renderItem={renderRow}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={header}
+      ListEmptyComponent={blank()}
+      contentContainerStyle={styles.list}
+    />
+  );
+
   return (
     <PageFrame title={t('screens.search')}>
       <AboveKeyboard>
-        <TextField
-          autoFocus
-          autoCapitalize="none"
-          autoComplete="off"
-          autoCorrect={false}
-          clearButtonMode="while-editing"
-          inputMode="search"
-          enterKeyHint="search"
-          label={t('search.field')}
-          error={isTooLong ? t('search.tooLong', { limit: MAX_QUERY_LENGTH }) : undefined}
-          value={query}
-          onChangeText={(text) => {
-            setQuery(text);
-            closeSheet();
-          }}
-          style={[styles.column, styles.field]}
-        />
-        <FlatList
-          data={hits}
-          renderItem={renderRow}
-          windowSize={5}
-          keyboardShouldPersistTaps="handled"
-          ListHeaderComponent={header}
-          ListEmptyComponent={blank()}
-          contentContainerStyle={[styles.column, styles.list]}
-        />
+        {isWide ? (
+          <TwoPanes
+            side={
+              <>
+                {field}
+                {online}
+              </>
+            }
+          >
+            {list}
+          </TwoPanes>
+        ) : (
+          <>
+            {field}
+            {list}
+          </>
+        )}
       </AboveKeyboard>
     </PageFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
-  field: { padding: GUTTER, paddingBottom: 4 },
-  list: { flexGrow: 1, paddingTop: 4 },
+  field: { ...COLUMN, padding: GUTTER, paddingBottom: 4 },
+  list: { ...COLUMN, flexGrow: 1, paddingTop: 4 },
 });

@@ -4,6 +4,7 @@ import { isSearchable } from '@core/search/query';
 import { searchNames, type Hit } from '@core/search/search';
 import { startJob } from '@core/work/startJob';
 import { loadPack } from '@data/pack';
+import { failureReason } from '@lib/failureReason';
 import { useViewpoint } from '@state/viewpoint';
 
 interface Answer {
@@ -30,7 +31,7 @@ export function useHits(query: string): Answer & { retry: () => void } {
     return startJob(
       loadPack().then((pack) => searchNames(pack, query, from)),
       (hits) => setAnswer({ hits, failure: null }),
-      ({ message }) => setAnswer({ hits: null, failure: message }),
+      (error) => setAnswer({ hits: null, failure: failureReason(error) }),
     );
   }, [query, isWanted, area, attempt]);
 

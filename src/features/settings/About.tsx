@@ -8,6 +8,7 @@ import { LANDMARK_KINDS } from '@core/models/landmark';
 import { STATE_NAMES } from '@core/models/states';
 import type { PackInfo } from '@core/pack/reader';
 import { loadPack } from '@data/pack';
+import { failureReason } from '@lib/failureReason';
 import { numberText } from '@lib/format';
 
 import { Section } from './Section';
@@ -31,7 +32,7 @@ function PackFact(): ReactElement | null {
 
   if (info === null) return null;
   if (info instanceof Error) {
-    const text = t('shell.dataFailed', { reason: info.message });
+    const text = t('shell.dataFailed', { reason: failureReason(info) });
     return <Fact title={t('settings.pack.title')} text={text} />;
   }
   const { edition, counts, statesLackingCurrent } = info;

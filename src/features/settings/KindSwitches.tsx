@@ -1,4 +1,4 @@
-import type { KeyboardEvent, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
@@ -7,6 +7,7 @@ import { LANDMARK_KINDS } from '@core/models/landmark';
 import { toggleKind, useSettings } from '@state/settings';
 import { Glyph } from '@ui/Glyph';
 import { KindIcon } from '@ui/KindIcon';
+import { onSpaceBar } from '@ui/onSpaceBar';
 import { TOUCH_TARGET } from '@ui/theme';
 
 /** The same filter as the chips, with every kind in sight at once. */
@@ -27,14 +28,7 @@ export function KindSwitches(): ReactElement {
             aria-label={t(`kinds.${kind}.plural`)}
             aria-checked={kinds.includes(kind)}
             onPress={() => toggleKind(kind)}
-            // On the web, Pressable answers the space bar only for buttons.
-            {...{
-              onKeyDown: (event: KeyboardEvent) => {
-                if (event.key !== ' ') return;
-                event.preventDefault();
-                toggleKind(kind);
-              },
-            }}
+            {...onSpaceBar(() => toggleKind(kind))}
             style={({ pressed }) => [styles.kind, pressed && styles.pressed]}
           >
             <Glyph

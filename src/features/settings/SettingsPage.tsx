@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { LABEL_CAPS, RADII_KM } from '@core/models/settings';
+import { LABEL_CAPS } from '@core/models/settings';
 import { AreaManager } from '@features/areas/AreaManager';
+import { RadiusChoice } from '@features/nearby/RadiusChoice';
 import { OfflineStatus } from '@features/offline/OfflineStatus';
 import { PageFrame } from '@features/shell/PageFrame';
-import { distanceText } from '@lib/format';
 import { changeSettings, useSettings } from '@state/settings';
 import { ChoiceRow } from '@ui/ChoiceRow';
-import { COLUMN_WIDTH, GUTTER } from '@ui/theme';
+import { COLUMN, GUTTER } from '@ui/theme';
 
 import { About } from './About';
 import { KindSwitches } from './KindSwitches';
@@ -43,15 +43,7 @@ export function SettingsPage(): ReactElement {
           />
         </Section>
         <Section title={t('settings.landmarks')}>
-          <ChoiceRow
-            label={t('settings.radius')}
-            value={settings.radiusKm}
-            choices={RADII_KM.map((value) => ({
-              value,
-              label: distanceText(value * 1000, settings.units),
-            }))}
-            onChange={(radiusKm) => changeSettings({ radiusKm })}
-          />
+          <RadiusChoice />
           <ChoiceRow
             label={t('settings.density')}
             value={settings.maxLabels}
@@ -74,9 +66,7 @@ export function SettingsPage(): ReactElement {
 
 const styles = StyleSheet.create({
   column: {
-    width: '100%',
-    maxWidth: COLUMN_WIDTH,
-    alignSelf: 'center',
+    ...COLUMN,
     padding: GUTTER,
     gap: GUTTER,
   },

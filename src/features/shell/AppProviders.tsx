@@ -3,12 +3,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import '@lib/i18n';
 import { useSettings } from '@state/settings';
 import { Glyph, type GlyphName } from '@ui/Glyph';
 import { creamTheme, mossTheme } from '@ui/theme';
+import { useIsMotionReduced } from '@ui/useIsMotionReduced';
 
 const PAPER_SETTINGS = {
   icon: ({ name, size, color }: { name: string; size: number; color?: string }) => (
@@ -21,7 +21,7 @@ export function AppProviders({ children }: { children: ReactNode }): ReactElemen
   const systemScheme = useColorScheme();
   const isDark = (choice === 'system' ? systemScheme : choice) === 'dark';
   const base = isDark ? mossTheme : creamTheme;
-  const theme = useReducedMotion() ? { ...base, animation: { scale: 0 } } : base;
+  const theme = useIsMotionReduced() ? { ...base, animation: { scale: 0 } } : base;
   return (
     <GestureHandlerRootView style={[styles.fill, { backgroundColor: theme.colors.background }]}>
       <PaperProvider theme={theme} settings={PAPER_SETTINGS}>

@@ -1,7 +1,6 @@
 import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { useStoredState } from '@features/saved/useStoredState';
 import { ViewpointLinks } from '@features/viewpoint/ViewpointLinks';
@@ -9,12 +8,13 @@ import { storeAppAfterFirstScene } from '@state/offline';
 import { probeHorizonSupport } from '@state/horizonSupport';
 import { startScene } from '@state/scene';
 import { FONT_ASSETS } from '@ui/fonts';
+import { useIsMotionReduced } from '@ui/useIsMotionReduced';
 
 import { AppProviders } from './AppProviders';
 
 export function AppRoot(): ReactElement {
   const [fontsLoaded, fontError] = useFonts(FONT_ASSETS);
-  const animation = useReducedMotion() ? 'none' : 'default';
+  const animation = useIsMotionReduced() ? 'none' : 'default';
   const isRestored = useStoredState();
   useEffect(() => (isRestored ? startScene() : undefined), [isRestored]);
   useEffect(() => storeAppAfterFirstScene(), []);

@@ -6,6 +6,7 @@ import { Text, useTheme } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { BarButton } from '@ui/BarButton';
+import { useFocusReturn } from '@ui/useFocusReturn';
 
 import { SheetHost } from './SheetHost';
 
@@ -24,6 +25,7 @@ export function goBack(): void {
 export function PageFrame({ title, children }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  useFocusReturn();
   return (
     <SafeAreaView style={[styles.fill, { backgroundColor: colors.elevation.level2 }]}>
       <View role="banner" style={styles.header}>
@@ -32,7 +34,7 @@ export function PageFrame({ title, children }: Props): ReactElement {
           {title}
         </Text>
       </View>
-      <View role="main" style={[styles.fill, { backgroundColor: colors.background }]}>
+      <View role="main" tabIndex={-1} style={[styles.fill, { backgroundColor: colors.background }]}>
         {children}
         <SheetHost />
       </View>

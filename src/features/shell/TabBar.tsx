@@ -1,12 +1,14 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
-import { Text, useTheme } from 'react-native-paper';
+import { Pressable, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { useTheme } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { useHorizonSupport } from '@state/horizonSupport';
+import { CappedText } from '@ui/CappedText';
 import { Glyph } from '@ui/Glyph';
+import { onSpaceBar } from '@ui/onSpaceBar';
 import { FONT, TOUCH_TARGET } from '@ui/theme';
 import { useIsWide } from '@ui/useIsWide';
 
@@ -18,6 +20,11 @@ const TABS = [
   { name: 'saved', icon: 'bookmark-outline' },
 ] as const;
 
+/** At the usual text size, with the gaps around them. */
+const LONGEST_NAME_PX = 50;
+const LINE_PX = 16;
+const RAIL_ICON_PX = 36;
+
 /** Along the bottom, or a rail in a wide window. Unlike the stock bar it grows with its text. */
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
@@ -25,6 +32,11 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const isWide = useIsWide();
   const hasHorizon = useHorizonSupport();
   const current = state.routes[state.index]?.name;
+  const tabs = TABS.filter(({ name }) => name !== 'horizon' || hasHorizon);
+  const { width, height } = useWindowDimensions();
+  const maxScale = isWide
+    ? (height / tabs.length - RAIL_ICON_PX) / LINE_PX
+    : width / tabs.length / LONGEST_NAME_PX;
   return (
     <SafeAreaView
       role="navigation"
@@ -33,7 +45,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
       style={{ backgroundColor: colors.elevation.level2 }}
     >
       <View role="tablist" style={isWide ? styles.rail : styles.bar}>
-        {TABS.filter(({ name }) => name !== 'horizon' || hasHorizon).map(({ name, icon }) => {
+        {tabs.map(({ name, icon }) => {
           const isCurrent = name === current;
           const color = isCurrent ? colors.onPrimaryContainer : colors.onSurfaceVariant;
           return (
@@ -43,6 +55,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
               aria-label={t(`screens.${name}`)}
               aria-selected={isCurrent}
               onPress={() => navigation.navigate(name)}
+              {...onSpaceBar(() => navigation.navigate(name))}
               style={({ pressed }) => [
                 styles.tab,
                 isWide ? styles.railTab : styles.barTab,
@@ -54,14 +67,13 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
               >
                 <Glyph name={icon} size={22} color={color} />
               </View>
-              <Text
+              <CappedText
                 variant="bodySmall"
-                numberOfLines={1}
-                adjustsFontSizeToFit
+                maxScale={maxScale}
                 style={[{ color }, isCurrent && styles.current]}
               >
                 {t(`screens.${name}`)}
-              </Text>
+              </CappedText>
             </Pressable>
           );
         })}

@@ -10,7 +10,7 @@ export function TabFrame({ children }: { children: ReactNode }): ReactElement {
   return (
     <View style={styles.fill}>
       <ViewpointBar />
-      <View role="main" style={styles.fill}>
+      <View role="main" tabIndex={-1} style={styles.fill}>
         {children}
         <SheetHost />
       </View>

@@ -9,6 +9,7 @@ import { heightText } from '@lib/format';
 import { setFlightAltitude, useFlight } from '@state/flight';
 import { useSettings } from '@state/settings';
 import { GUTTER, OVERLAY } from '@ui/theme';
+import { useIsCramped } from '@ui/useIsCramped';
 
 import { AltitudeTrack } from './AltitudeTrack';
 
@@ -18,12 +19,14 @@ export function AltitudeCard({ hint }: { hint?: string }): ReactElement {
   const { t } = useTranslation();
   const units = useSettings((settings) => settings.units);
   const aboveGroundM = useFlight((flight) => Math.round(flight.aboveGroundM));
-  const valueText = t('terrain.aboveGround', { height: heightText(aboveGroundM, units) });
+  const height = heightText(aboveGroundM, units);
+  const valueText = t('terrain.aboveGround', { height });
+  const isCramped = useIsCramped();
   return (
     <View style={styles.card}>
       <View style={styles.words}>
         <Text variant="labelLarge" style={styles.value}>
-          {valueText}
+          {isCramped ? height : valueText}
         </Text>
         <Text variant="bodySmall" style={styles.note}>
           {t('terrain.stretch', { factor: HEIGHT_STRETCH })}

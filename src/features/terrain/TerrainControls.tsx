@@ -10,9 +10,11 @@ import { KindChips } from '@features/shell/KindChips';
 import { bearingText } from '@lib/format';
 import { useFlightCamera } from '@state/flightCamera';
 import { ActionButton } from '@ui/ActionButton';
+import { NoticeStack } from '@ui/NoticeStack';
 import { RoundButton } from '@ui/RoundButton';
 import { useFontScale } from '@ui/textScale';
 import { GUTTER, OVERLAY } from '@ui/theme';
+import { useIsCramped } from '@ui/useIsCramped';
 import { useIsWide } from '@ui/useIsWide';
 
 import { AltitudeCard } from './AltitudeCard';
@@ -32,10 +34,11 @@ function lookAround(): void {
 function Heading(): ReactElement | null {
   const { t } = useTranslation();
   const bearing = useFlightCamera(({ camera }) => camera && bearingText(camera.headingDeg));
+  const isCramped = useIsCramped();
   if (!bearing) return null;
   return (
     <Text variant="labelLarge" style={styles.heading}>
-      {t('terrain.facing', { bearing })}
+      {isCramped ? bearing : t('terrain.facing', { bearing })}
     </Text>
   );
 }
@@ -45,7 +48,13 @@ export function TerrainControls({ zones }: { zones: KeepOutZones }): ReactElemen
   const isWide = useIsWide();
   const { height } = useWindowDimensions();
   const fontScale = useFontScale();
-  const isRoomy = isWide && height > ROOMY_HEIGHT;
+  const isCramped = useIsCramped();
+  const isRoomy = isWide && height / fontScale > ROOMY_HEIGHT;
+  const look = {
+    icon: 'panorama-variant-outline',
+    label: t('screens.look'),
+    onPress: lookAround,
+  } as const;
   const [isPadOpen, setPadOpen] = useState(isRoomy);
   return (
     <SafeAreaView
@@ -57,17 +66,14 @@ export function TerrainControls({ zones }: { zones: KeepOutZones }): ReactElemen
           <Heading />
         </KeepOut>
         <KeepOut zones={zones} style={styles.shrinks}>
-          <ActionButton
-            mode="contained"
-            icon="panorama-variant-outline"
-            label={t('screens.look')}
-            onPress={lookAround}
-          />
+          {isCramped ? <RoundButton {...look} /> : <ActionButton mode="contained" {...look} />}
         </KeepOut>
       </View>
       <View style={styles.notices}>
         <KeepOut zones={zones} style={styles.noticeStack}>
-          <TerrainNotices />
+          <NoticeStack>
+            <TerrainNotices />
+          </NoticeStack>
         </KeepOut>
       </View>
       <View style={[styles.row, styles.bottom]}>
@@ -94,7 +100,7 @@ export function TerrainControls({ zones }: { zones: KeepOutZones }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  layer: { pointerEvents: 'box-none' },
+  layer: { zIndex: 1, pointerEvents: 'box-none' },
   row: { flexDirection: 'row', gap: 8, paddingHorizontal: GUTTER, pointerEvents: 'box-none' },
   top: { paddingTop: GUTTER, alignItems: 'center', justifyContent: 'space-between' },
   shrinks: { flexShrink: 1 },
@@ -106,8 +112,14 @@ const styles = StyleSheet.create({
     color: OVERLAY.text,
     backgroundColor: OVERLAY.fill,
   },
-  notices: { flex: 1, padding: GUTTER, alignItems: 'center', pointerEvents: 'box-none' },
-  noticeStack: { gap: 8, maxWidth: '100%' },
+  notices: {
+    flex: 1,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 4,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  noticeStack: { flexShrink: 1, maxWidth: '100%' },
   bottom: { flexWrap: 'wrap-reverse', alignItems: 'flex-start' },
   altitude: {
     flexGrow: 1,

@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DataFailure } from '@features/shell/DataFailure';
 import { SceneNotices } from '@features/shell/SceneNotices';
 import { useFlight } from '@state/flight';
 import { retryLandscape, useLandscape } from '@state/landscape';
@@ -26,18 +27,10 @@ function retry(): void {
 }
 
 export function TerrainNotices(): ReactElement {
-  const { t } = useTranslation();
   const isWaiting = useFlight((flight) => flight.isWaiting);
   const reason = useLandscape((state) => state.failure);
   const hasSceneFailed = useScene((scene) => scene.status === 'failed');
   // The mesh reaches farther than the scene, so it can meet a damaged file that the scene does not.
-  if (reason && !hasSceneFailed) {
-    return (
-      <Notice
-        text={t('shell.dataFailed', { reason })}
-        action={{ label: t('common.retry'), onPress: retry }}
-      />
-    );
-  }
+  if (reason && !hasSceneFailed) return <DataFailure reason={reason} onRetry={retry} />;
   return isWaiting && !hasSceneFailed ? <Waiting /> : <SceneNotices />;
 }

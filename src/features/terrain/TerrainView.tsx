@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useTheme } from 'react-native-paper';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import type { SizePx } from '@core/view/projection';
 import { useKeepOut } from '@features/horizon/keepOut';
 import { startFlight } from '@state/flight';
 import { useFlightCamera } from '@state/flightCamera';
 import { TERRAIN_COLORS } from '@ui/theme';
+import { useIsMotionReduced } from '@ui/useIsMotionReduced';
 
 import { flightGestures } from './flightGestures';
 import { TerrainControls } from './TerrainControls';
@@ -20,7 +20,7 @@ import { useDesktopInput } from './useDesktopInput';
 export function TerrainView({ size, onFail }: { size: SizePx; onFail: () => void }): ReactElement {
   const { t } = useTranslation();
   const colors = TERRAIN_COLORS[useTheme().dark ? 'dark' : 'light'];
-  const reduceMotion = useReducedMotion();
+  const reduceMotion = useIsMotionReduced();
   const surface = useRef<View>(null);
   const frame = useRef<View>(null);
   const [keepOut, zones] = useKeepOut(frame);
@@ -37,6 +37,8 @@ export function TerrainView({ size, onFail }: { size: SizePx; onFail: () => void
       onLayout={zones.remeasure}
       style={[styles.fill, { backgroundColor: colors.haze }]}
     >
+      {/* Controls come first for the keyboard, ahead of up to 80 labels. */}
+      <TerrainControls zones={zones} />
       <GestureDetector gesture={gestures}>
         <View ref={surface} collapsable={false} style={styles.fill}>
           <View accessible role="img" aria-label={t('terrain.view')} style={styles.fill}>
@@ -45,7 +47,6 @@ export function TerrainView({ size, onFail }: { size: SizePx; onFail: () => void
           {station && <TerrainLabels station={station} keepOut={keepOut} />}
         </View>
       </GestureDetector>
-      <TerrainControls zones={zones} />
     </View>
   );
 }

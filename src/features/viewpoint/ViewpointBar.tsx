@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
-import { Text, useTheme } from 'react-native-paper';
+import { Pressable, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { useTheme } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { heightText, latLonText } from '@lib/format';
@@ -11,7 +11,9 @@ import { useSettings } from '@state/settings';
 import { closeSheet, openViewpointSheet } from '@state/sheets';
 import { useViewpoint } from '@state/viewpoint';
 import { BarButton } from '@ui/BarButton';
+import { CappedText } from '@ui/CappedText';
 import { Glyph } from '@ui/Glyph';
+import { useFontScale } from '@ui/textScale';
 import { GUTTER } from '@ui/theme';
 
 const GLYPHS = {
@@ -21,6 +23,11 @@ const GLYPHS = {
   noSignal: 'crosshairs-off',
   manual: 'map-marker',
 } as const;
+
+/** Widths at the usual text size. Short of one line, the coordinates get the second to themselves. */
+const ICONS_PX = 134;
+const COORDINATES_PX = 132;
+const ONE_LINE_PX = 240;
 
 function useMode(): keyof typeof GLYPHS {
   return useViewpoint(({ active, location }) => {
@@ -43,6 +50,14 @@ export function ViewpointBar(): ReactElement {
   const altitude = useScene(({ observer }) => observer && heightText(observer.altitudeMslM, units));
   const modeText = t(`viewpoint.bar.${mode}`);
   const place = altitude ? `${coordinates} · ${altitude}` : coordinates;
+  const roomPx = useWindowDimensions().width - ICONS_PX;
+  const isWrapped = roomPx < useFontScale() * ONE_LINE_PX;
+  const lines = [
+    ['labelLarge', modeText],
+    ['labelLarge', isWrapped && altitude],
+    ['bodyMedium', coordinates],
+    ['labelLarge', !isWrapped && altitude],
+  ] as const;
   return (
     <SafeAreaView
       role="banner"
@@ -58,9 +73,14 @@ export function ViewpointBar(): ReactElement {
       >
         <Glyph name={GLYPHS[mode]} size={22} color={colors.primary} />
         <View style={styles.texts}>
-          <Text variant="labelLarge">{modeText}</Text>
-          <Text variant="bodyMedium">{coordinates}</Text>
-          {altitude && <Text variant="labelLarge">{altitude}</Text>}
+          {lines.map(
+            ([variant, text], index) =>
+              text && (
+                <CappedText key={index} variant={variant} maxScale={roomPx / COORDINATES_PX}>
+                  {text}
+                </CappedText>
+              ),
+          )}
         </View>
       </Pressable>
       <BarButton icon="magnify" label={t('screens.search')} onPress={() => openPage('/search')} />

@@ -1,3 +1,5 @@
+import { PACK_FAULT_TEXTS } from '@core/pack/packError';
+
 export const common = {
   appName: 'Landmark Identifier',
   back: 'Back',
@@ -54,6 +56,7 @@ export const shell = {
   notFoundBody: 'The link may be mistyped.',
   goHome: 'Go to the start',
   dataFailed: 'The landmark data could not be read. {{reason}}',
+  packFaults: PACK_FAULT_TEXTS,
   coverage: 'Few landmarks here: the included database covers the United States',
   loading: 'Finding landmarks',
   tabs: 'Views',

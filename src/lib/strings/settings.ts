@@ -5,7 +5,6 @@ export const settings = {
   unitChoices: { metric: 'Metric', imperial: 'Imperial' },
   theme: 'Theme',
   themes: { system: 'System', light: 'Light', dark: 'Dark' },
-  radius: 'Radius',
   density: 'Label density',
   densityChoice: '{{value}} labels',
   kinds: 'Kinds shown',
