@@ -77,6 +77,12 @@ test('an incumbent holds its place against a similar rank, and not against a far
   expect(winnerWithRivalAt(3, new Set(['held']))).toEqual(['rival']);
 });
 
+test('on the move, a label needs more room to come than to stay', () => {
+  const tight = [sightingAt('best', 10), sightingAt('next', 13)];
+  expect(chosen(tight, { incumbents: new Set(['best', 'next']) })).toEqual(['best', 'next']);
+  expect(chosen(tight, { incumbents: new Set(['best']) })).toEqual(['best']);
+});
+
 test('labels stand above the skyline', () => {
   const ridgeDeg = (bearingDeg) => 3 + 2 * Math.sin(bearingDeg / 5);
   const sightings = Array.from({ length: 36 }, (_, i) => sightingAt(`s${i}`, 10 * i, 1));

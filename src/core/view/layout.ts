@@ -3,6 +3,7 @@ import type { Sighting } from '@core/models/sighting';
 import type { Skyline } from '@core/models/skyline';
 import type { Job } from '@core/work/job';
 
+import type { Arc } from './arc';
 import { baselineOver } from './baseline';
 import { crowdControl } from './crowding';
 import {
@@ -35,8 +36,10 @@ export interface Layout {
   withPinned(sighting: Sighting): PlacedLabel[];
 }
 
-/** An incumbent in 100th place competes as if it were 60th. */
-const INCUMBENT_SHARE = 0.6;
+/** An incumbent in 100th place competes as if it were 30th. */
+const INCUMBENT_SHARE = 0.3;
+/** On the move, a new label needs this much room to spare, or the next fix would take it away. */
+const NEWCOMER_SPARE_PX = 6;
 /** Beyond the best few in one patch of the view, a landmark has no chance of a label. */
 const PATCH_PX = 12;
 const TRIES_PER_PATCH = 2;
@@ -66,13 +69,18 @@ function extentRad({ body, stem }: PlacedLabel): number {
   return 2 * (body.halfLengthRad + stem.halfLengthRad) + body.radiusRad;
 }
 
+function swollen(label: PlacedLabel, byRad: number): PlacedLabel {
+  const swell = (arc: Arc): Arc => ({ ...arc, radiusRad: arc.radiusRad + byRad });
+  return { ...label, body: swell(label.body), stem: swell(label.stem) };
+}
+
 /**
  * Chooses and spaces labels in angles, around the whole circle, with no regard to the pose: so no
  * turn or shake can change the choice. A pinhole never draws two directions closer together than it
  * does mid-view, so labels that are clear of each other here are clear on any screen.
  */
 export function* layOutLabels(input: LayoutInput): Job<Layout> {
-  const { lens, metrics, maxLabels } = input;
+  const { lens, metrics, maxLabels, incumbents } = input;
   const baselineDegAt = baselineOver(input.skyline, input.sightings);
   yield;
   const candidates = inTurn(input);
@@ -100,13 +108,15 @@ export function* layOutLabels(input: LayoutInput): Job<Layout> {
     const patch =
       Math.floor(bearingDeg * patchesPerDeg) * 4096 + Math.floor(elevationAngleDeg * patchesPerDeg);
     const tries = triesByPatch.get(patch) ?? 0;
-    if (tries === TRIES_PER_PATCH) return;
+    const isIncumbent = incumbents?.has(sighting.landmark.id);
+    if (tries >= TRIES_PER_PATCH && !isIncumbent) return;
     triesByPatch.set(patch, tries + 1);
 
     const lengthPx = metrics.lengthPx(sighting);
     for (const attachment of attachments(sighting)) {
       const label = shapeLabel(sighting, attachment, lengthPx, lens, metrics);
-      if (!hasRoom(label)) continue;
+      const isNewcomer = incumbents && !isIncumbent;
+      if (!hasRoom(isNewcomer ? swollen(label, NEWCOMER_SPARE_PX / lens.focalPx) : label)) continue;
       const cap = sighting.visible ? maxLabels : maxLabels * HIDDEN_SHARE_OF_CAP;
       if (!admit(bearingDeg, elevationAngleDeg, cap)) return;
       widestRad = Math.max(widestRad, extentRad(label));
