@@ -28,7 +28,8 @@ test('every field survives packing', async () => {
   ].map(testLandmark);
   const packed = (await cellsOf(landmarks)).flat();
   expect(packed).toHaveLength(4);
-  expect(packed).toEqual(expect.arrayContaining(landmarks));
+  // Through JSON, as a saved landmark is stored.
+  expect(JSON.parse(JSON.stringify(packed))).toEqual(expect.arrayContaining(landmarks));
 });
 
 test('cells stay small even when thousands share one point, and none is lost', async () => {

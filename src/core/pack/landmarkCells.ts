@@ -92,16 +92,12 @@ export function landmarkEntries(landmarks: readonly Landmark[]): PackEntry[] {
   ];
 }
 
-const CELL_CACHE_BYTES = 8e6;
-/** A row's columns and text, and the object made from them. */
-const BYTES_PER_ROW = 320;
+const CELL_CACHE_BYTES = 4e6;
+/** A full cell's columns, and the objects made from them. Any cell counts as full. */
+const CELL_BYTES = CELL_ROWS * 160;
 
 const readTableEntry = cachedReader(Infinity, (bytes) => decodeColumns(TABLE, bytes));
-const readCellEntry = cachedReader(
-  CELL_CACHE_BYTES,
-  decodeRows,
-  (cell) => cell.columns.lat.length * BYTES_PER_ROW,
-);
+const readCellEntry = cachedReader(CELL_CACHE_BYTES, decodeRows, () => CELL_BYTES);
 
 export function readCellTable(pack: Pack): Job<CellTable> {
   return readTableEntry(pack, TABLE_KEY);
@@ -117,6 +113,6 @@ export function readCell(pack: Pack, cell: number): Job<LandmarkCell> {
  */
 export function expectCells(pack: Pack, cells: readonly number[]): void {
   const cache = readCellEntry.cacheOf(pack);
-  cache.setLimit(Math.max(CELL_CACHE_BYTES, cells.length * CELL_ROWS * BYTES_PER_ROW));
+  cache.setLimit(Math.max(CELL_CACHE_BYTES, cells.length * CELL_BYTES));
   pack.prefetch(cells.map(cellKey).filter((key) => !cache.get(key)));
 }

@@ -1,4 +1,9 @@
-import { LANDMARK_KINDS, type Landmark } from '@core/models/landmark';
+import {
+  LANDMARK_KINDS,
+  plainLandmark,
+  type Landmark,
+  type LandmarkKind,
+} from '@core/models/landmark';
 
 import { decodeColumns, decodeText, encodeColumns, encodeText, type Columns } from './columns';
 
@@ -49,20 +54,57 @@ export function decodeRows(bytes: Uint8Array): LandmarkCell {
   return { columns, landmarks: () => (landmarks ??= toLandmarks(columns)) };
 }
 
-function toLandmarks(columns: Columns<typeof ROWS>): Landmark[] {
-  const { lat, lon, elevation, height, kind, prominence } = columns;
-  const names = decodeText(columns.names);
-  const states = decodeText(columns.states);
-  return decodeText(columns.ids).map((id, row) => ({
-    id,
-    name: names[row]!,
-    kind: LANDMARK_KINDS[kind[row]!]!,
-    lat: lat[row]! / UNITS_PER_DEG,
-    lon: lon[row]! / UNITS_PER_DEG,
-    elevationM: elevation[row] === NO_ELEVATION ? null : elevation[row]! / UNITS_PER_M,
-    heightM: height[row] === 0 ? null : height[row]! / UNITS_PER_M,
-    state: states[row]!,
-    sourceId: id.slice(id.indexOf(':') + 1),
-    prominence: prominence[row]!,
-  }));
+interface Rows extends Columns<typeof ROWS> {
+  /** Most cells never show a name, so their text stays as bytes. */
+  text?: { names: string[]; states: string[] };
+}
+
+function toLandmarks(rows: Rows): Landmark[] {
+  return decodeText(rows.ids).map(
+    (id, row) => new PackedLandmark(id, LANDMARK_KINDS[rows.kind[row]!]!, rows, row),
+  );
+}
+
+function textOf(rows: Rows): NonNullable<Rows['text']> {
+  return (rows.text ??= { names: decodeText(rows.names), states: decodeText(rows.states) });
+}
+
+/** A view of one row, at half a plain object's memory. */
+class PackedLandmark implements Landmark {
+  constructor(
+    readonly id: string,
+    readonly kind: LandmarkKind,
+    private readonly rows: Rows,
+    private readonly row: number,
+  ) {}
+
+  get name(): string {
+    return textOf(this.rows).names[this.row]!;
+  }
+  get state(): string {
+    return textOf(this.rows).states[this.row]!;
+  }
+  get sourceId(): string {
+    return this.id.slice(this.id.indexOf(':') + 1);
+  }
+  get lat(): number {
+    return this.rows.lat[this.row]! / UNITS_PER_DEG;
+  }
+  get lon(): number {
+    return this.rows.lon[this.row]! / UNITS_PER_DEG;
+  }
+  get elevationM(): number | null {
+    const units = this.rows.elevation[this.row]!;
+    return units === NO_ELEVATION ? null : units / UNITS_PER_M;
+  }
+  get heightM(): number | null {
+    return this.rows.height[this.row]! / UNITS_PER_M || null;
+  }
+  get prominence(): number {
+    return this.rows.prominence[this.row]!;
+  }
+
+  toJSON(): Landmark {
+    return plainLandmark(this);
+  }
 }

@@ -38,7 +38,7 @@ interface DataFile {
 }
 
 const CHECK_STEP_BYTES = 2 ** 17;
-const FILE_CACHE_BYTES = 8e6;
+const FILE_CACHE_BYTES = 5e6;
 /** More than this could push each other out of the cache before they are read. */
 const PREFETCH_FILES = 8;
 

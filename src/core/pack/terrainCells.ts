@@ -34,7 +34,7 @@ const SLOPE_STEPS = 64;
 /** A finer cell would take half a second to unpack on Hermes, so its posts are stored as they are. */
 const MAX_CODED_POSTS_PER_DEG = 480;
 const STRIP_POSTS = 65_536;
-const CACHE_BYTES = 12e6;
+const CACHE_BYTES = 8e6;
 const PIN_OBJECT_BYTES = 100;
 
 export function terrainKey(south: number, west: number): string {
