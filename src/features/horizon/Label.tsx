@@ -11,7 +11,7 @@ import { Glyph } from '@ui/Glyph';
 import { KIND_GLYPHS } from '@ui/KindIcon';
 import { FONT, KIND_COLORS, OVERLAY, TOUCH_TARGET } from '@ui/theme';
 
-import { LABEL_PX, wholeLabelPx } from './labelMetrics';
+import { LABEL_PX, fitText } from './labelMetrics';
 import type { PoseFeed } from './poseFeed';
 import { SightingButton } from './SightingButton';
 
@@ -66,8 +66,7 @@ export const Label = memo(function Label(props: Props): ReactElement {
   const units = useSettings((settings) => settings.units);
   const scale = thicknessPx / LABEL_PX.thickness;
   const boxPx = isLevel ? Math.max(TOUCH_TARGET, thicknessPx) : thicknessPx;
-  // Within a pixel, since `scale` is not exactly the font scale.
-  const hasDistance = wholeLabelPx(label.sighting, units, scale) <= lengthPx + 1;
+  const { hasDistance, namePx } = fitText(label, units);
   const isDimmed = !visible && !isSelected;
 
   const place = useAnimatedStyle(() => {
@@ -106,7 +105,7 @@ export const Label = memo(function Label(props: Props): ReactElement {
             allowFontScaling={false}
             style={[
               styles.name,
-              { fontSize: LABEL_PX.name * scale, color: ink ?? OVERLAY.text },
+              { fontSize: namePx, color: ink ?? OVERLAY.text },
               !visible && styles.regular,
             ]}
           >

@@ -29,14 +29,15 @@ interface Props {
 const SHORT_VIEW_PX = 440;
 const CHIPS_PX = 60;
 const NOTICE_PX = 64;
-const EDGE_TEXT_PX = 36;
 const SKYLINE_CLEAR_PX = 80;
+/** At a font scale of 1. In less, a name would wrap to a word a line. */
+const EDGE_ROW_WIDTH_PX = 180;
 
 /** Edge labels stay below the middle of the view, where the skyline is, and a second row well below. */
-function edgeRows(roomPx: number, fontScale: number): number {
-  const rowPx = Math.max(TOUCH_TARGET, EDGE_TEXT_PX * fontScale);
-  if (roomPx >= 2 * rowPx + SKYLINE_CLEAR_PX) return 2;
-  return roomPx >= rowPx / 2 ? 1 : 0;
+function edgeRows(roomPx: number, widthPx: number, fontScale: number): number {
+  const rowPx = TOUCH_TARGET * Math.max(1, fontScale);
+  if (widthPx < EDGE_ROW_WIDTH_PX * fontScale || roomPx < rowPx - TOUCH_TARGET / 2) return 0;
+  return roomPx < 2 * rowPx + SKYLINE_CLEAR_PX ? 1 : 2;
 }
 
 /** Edge labels, notices, the rail and the chips, in the lower half of the view. */
@@ -59,7 +60,7 @@ export function SceneControls(props: Props): ReactElement {
     <ThemeProvider theme={mossTheme}>
       <View style={[styles.foot, isHidden && styles.hidden]}>
         <View style={[styles.row, styles.flush]}>
-          {edges(edgeRows(halfPx - controlsPx, fontScale))}
+          {edges(edgeRows(halfPx - controlsPx, size.widthPx, fontScale))}
         </View>
         <View
           onLayout={({ nativeEvent }) => setControlsPx(nativeEvent.layout.height)}

@@ -6,7 +6,7 @@ import { FONT, OVERLAY } from '@ui/theme';
 
 import { KeepOut, type KeepOutZones } from './keepOut';
 
-/** A word on the view's state, under the compass strip. */
+/** A word on the view's state, in the corner that slanted labels lean away from. */
 export function StatusTag({ text, zones }: { text: string; zones: KeepOutZones }): ReactElement {
   return (
     <KeepOut zones={zones} role="status" style={styles.tag}>
@@ -17,6 +17,8 @@ export function StatusTag({ text, zones }: { text: string; zones: KeepOutZones }
 
 const styles = StyleSheet.create({
   tag: {
+    alignSelf: 'flex-start',
+    marginLeft: 6,
     paddingHorizontal: 10,
     paddingVertical: 3,
     borderRadius: 99,

@@ -1,6 +1,6 @@
 import type { Units } from '@core/models/settings';
 import type { Sighting } from '@core/models/sighting';
-import type { LabelMetrics } from '@core/view/labelShapes';
+import type { LabelMetrics, PlacedLabel } from '@core/view/labelShapes';
 import { distanceText } from '@lib/format';
 import { TOUCH_TARGET } from '@ui/theme';
 
@@ -15,6 +15,7 @@ export const LABEL_PX = {
 } as const;
 const LONGEST_PX = 270;
 const VIEW_MARGIN_PX = 8;
+const SMALLEST_NAME_PX = 12;
 
 /** Advance widths of the bold face from space to tilde, in hundredths of an em. */
 // prettier-ignore
@@ -39,19 +40,30 @@ function nameOnlyPx(name: string): number {
 }
 
 /** The length of a label with its name and distance. */
-export function wholeLabelPx(
-  { landmark, distanceM }: Sighting,
-  units: Units,
-  fontScale: number,
-): number {
+function wholeLabelPx({ landmark, distanceM }: Sighting, units: Units, fontScale: number): number {
   const distancePx = LABEL_PX.gap + widthEm(distanceText(distanceM, units)) * LABEL_PX.distance;
   return Math.ceil((nameOnlyPx(landmark.name) + distancePx) * fontScale);
 }
 
-/**
- * Sizes labels from the font's own table, since the layout cannot wait for them to be drawn. One
- * that would be too long loses its distance before any of its name.
- */
+/** A label that is short of room loses its distance, then its name shrinks, and only then is cut. */
+export function fitText(
+  { sighting, geometry }: PlacedLabel,
+  units: Units,
+): { hasDistance: boolean; namePx: number } {
+  const fontScale = geometry.thicknessPx / LABEL_PX.thickness;
+  const { name } = sighting.landmark;
+  const lackPx = Math.max(0, nameOnlyPx(name) * fontScale - geometry.lengthPx);
+  return {
+    // Within a pixel, since that scale has been through a division.
+    hasDistance: wholeLabelPx(sighting, units, fontScale) <= geometry.lengthPx + 1,
+    namePx: Math.max(
+      SMALLEST_NAME_PX * Math.min(1, fontScale),
+      LABEL_PX.name * fontScale - lackPx / widthEm(name),
+    ),
+  };
+}
+
+/** Sizes labels from the font's own table, since the layout cannot wait for them to be drawn. */
 export function labelMetrics(units: Units, fontScale: number, viewWidthPx: number): LabelMetrics {
   const longestPx = Math.min(LONGEST_PX * fontScale, viewWidthPx - VIEW_MARGIN_PX);
   return {
