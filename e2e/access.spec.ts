@@ -27,14 +27,13 @@ const LABELS = ':is([data-testid=map], [data-testid=terrain-view]) [aria-label*=
 const SAVED = Object.entries(FORMAT_1).filter(([key]) => key.includes('/saved/'));
 
 const test = base.extend({
-  /** Checks the page as it stands, in each window. `isDrawn` waits for what follows a resize. */
+  /** Checks the page as it stands, in each window. */
   audit: ({ page, devtools }, provide) =>
-    provide(async (state, isDrawn = async () => {}) => {
+    provide(async (state) => {
       const faults = [];
       for (const [size, scale] of WINDOWS) {
         await page.setViewportSize(size);
         await setTextScale(devtools, scale);
-        await isDrawn();
         const found = await layoutFaults(page, {
           dense: `${DOTS}, [data-testid=terrain-view] [aria-label*=", bearing "]`,
           floating: LABELS,
@@ -42,7 +41,6 @@ const test = base.extend({
         faults.push(...found.map((fault) => `${size.width} px, text ×${scale}: ${fault}`));
       }
       await page.setViewportSize(PHONE);
-      await isDrawn();
       expect.soft([...faults, ...(await themeFaults(page))], state).toEqual([]);
     }),
 });
@@ -185,4 +183,24 @@ test('no WebGL', async ({ page, audit }) => {
   await tab(page, 'Map').click();
   await shows(page, 'The map could not be shown');
   await audit('map without WebGL');
+});
+
+test.describe('in the United States', () => {
+  test.use({ locale: 'en-US' });
+
+  test('dots and markers have the spoken form, in miles', async ({ page, compass }) => {
+    await compass.install(DENVER, 200);
+    await page.goto(linkTo('radar', DENVER));
+    const spoken =
+      /^.+, (peak|lake|city|airport|park|structure), [\d.,]+ (mi|ft), bearing \d+ degrees, (turn (left|right) \d+|ahead)$/;
+    for (const [screen, marks] of [
+      ['Radar', page.locator(DOTS)],
+      ['Map', mapLabels(page)],
+    ]) {
+      await tab(page, screen).click();
+      await expect(marks.first()).toHaveAccessibleName(spoken);
+      const names = await marks.evaluateAll((all) => all.map(({ ariaLabel }) => ariaLabel));
+      expect(names.filter((name) => !spoken.test(name))).toEqual([]);
+    }
+  });
 });

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 
+import { useFontScale } from './textScale';
 import { GUTTER } from './theme';
 
 interface Props {
@@ -20,6 +21,7 @@ interface Props {
 export function PlaceRow(props: Props): ReactElement {
   const { icon, name, details, distance, spoken, onPress, children } = props;
   const { colors } = useTheme();
+  const fontScale = useFontScale();
   return (
     <Pressable
       role="button"
@@ -33,7 +35,7 @@ export function PlaceRow(props: Props): ReactElement {
     >
       {icon}
       <View style={styles.texts}>
-        <View style={styles.names}>
+        <View style={[styles.names, { flexBasis: 140 * fontScale }]}>
           <Text variant="titleMedium">{name}</Text>
           <Text variant="bodyMedium" style={{ color: colors.onSurfaceVariant }}>
             {details}
@@ -58,5 +60,5 @@ const styles = StyleSheet.create({
   },
   // With large text the distance drops below the name.
   texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
-  names: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  names: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,14 +1,12 @@
-import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { create } from 'zustand';
+
+const useChangedTo = create<boolean | null>(() => null);
+AccessibilityInfo.addEventListener('reduceMotionChanged', useChangedTo.setState);
 
 /** Reanimated has the setting at once, but only as it stood at start-up. */
 export function useIsMotionReduced(): boolean {
-  const [isReduced, setIsReduced] = useState(useReducedMotion());
-  useEffect(() => {
-    void AccessibilityInfo.isReduceMotionEnabled().then(setIsReduced);
-    const listening = AccessibilityInfo.addEventListener('reduceMotionChanged', setIsReduced);
-    return () => listening.remove();
-  }, []);
-  return isReduced;
+  const atStart = useReducedMotion();
+  return useChangedTo() ?? atStart;
 }

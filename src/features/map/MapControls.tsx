@@ -32,13 +32,16 @@ interface Props {
 
 export function MapControls({ view, areas, zones, goTo, notices }: Props): ReactElement {
   const { t } = useTranslation();
-  const Button = useIsCramped() ? RoundButton : MapButton;
+  const isCramped = useIsCramped();
+  const Button = isCramped ? RoundButton : MapButton;
   const { centre, zoom, heightPx } = view;
   const readyAreas = areas.filter((area) => area.state === 'ready');
   return (
     <View style={styles.layer}>
-      <KeepOut zones={zones} style={styles.top}>
-        <Button icon="magnify" label={t('map.search')} onPress={() => router.push('/search')} />
+      <KeepOut zones={zones} style={[styles.top, isCramped && styles.hugging]}>
+        <View style={styles.search}>
+          <Button icon="magnify" label={t('map.search')} onPress={() => router.push('/search')} />
+        </View>
         <Button
           icon="format-list-bulleted"
           label={t('screens.nearby')}
@@ -84,8 +87,10 @@ export function MapControls({ view, areas, zones, goTo, notices }: Props): React
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', inset: 0, zIndex: 1, pointerEvents: 'box-none' },
+  hugging: { alignSelf: 'flex-start' },
+  search: { flexGrow: 1, flexShrink: 1 },
   top: {
-    alignSelf: 'flex-start',
+    maxWidth: 520,
     flexDirection: 'row',
     gap: 8,
     margin: GUTTER,

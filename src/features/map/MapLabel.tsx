@@ -26,7 +26,7 @@ export function labelSize(name: string, fontScale: number): { width: number; hei
     count(/[ .'fijlrt]/g) * 0.22;
   const textPx = ems * TEXT_PX * fontScale;
   return {
-    width: Math.min(MAX_WIDTH_PX, Math.ceil(textPx) + ICON_PX + 22),
+    width: Math.min(MAX_WIDTH_PX * fontScale, Math.ceil(textPx) + ICON_PX + 22),
     height: TOUCH_TARGET + Math.max(0, Math.ceil(LINE_PX * (fontScale - 1))),
   };
 }

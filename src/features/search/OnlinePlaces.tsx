@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { Dispatch, ReactElement, SetStateAction } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
@@ -23,17 +23,21 @@ import { GUTTER } from '@ui/theme';
 
 import { SectionTitle } from './SectionTitle';
 
+/** `places` is null until the reply comes. */
+export type Asked = { query: string; places: OnlinePlace[] | null } | null;
+
 interface Props {
   /** Null while there is nothing to search for. */
   query: string | null;
+  /** Kept by the screen, since turning a phone moves this section. */
+  asked: Asked;
+  setAsked: Dispatch<SetStateAction<Asked>>;
 }
 
-export function OnlinePlaces({ query }: Props): ReactElement {
+export function OnlinePlaces({ query, asked, setAsked }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isOffline = useIsOffline();
-  /** `places` is null until the reply comes. */
-  const [asked, setAsked] = useState<{ query: string; places: OnlinePlace[] | null } | null>(null);
   const places = asked?.query === query ? asked.places : undefined;
   const isBusy = places === null;
 

@@ -15,7 +15,7 @@ import { TwoPanes } from '@ui/TwoPanes';
 import { useIsWide } from '@ui/useIsWide';
 
 import { HitRow } from './HitRow';
-import { OnlinePlaces } from './OnlinePlaces';
+import { OnlinePlaces, type Asked } from './OnlinePlaces';
 import { SectionTitle } from './SectionTitle';
 import { useHits } from './useHits';
 
@@ -25,6 +25,7 @@ export function SearchScreen(): ReactElement {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const [query, setQuery] = useState('');
+  const [asked, setAsked] = useState<Asked>(null);
   const { hits, failure, retry } = useHits(query);
   const isTooLong = query.length > MAX_QUERY_LENGTH;
   // An address may be in any script, which the names are not.
@@ -50,7 +51,7 @@ export function SearchScreen(): ReactElement {
   }
 
   const count = hits?.length ?? 0;
-  const online = <OnlinePlaces query={onlineQuery} />;
+  const online = <OnlinePlaces query={onlineQuery} asked={asked} setAsked={setAsked} />;
   const header = (
     <View>
       {!isWide && online}

@@ -1,8 +1,8 @@
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement, ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { PaperProvider } from 'react-native-paper';
+import { PaperProvider, ThemeProvider } from 'react-native-paper';
 
 import '@lib/i18n';
 import { useSettings } from '@state/settings';
@@ -21,12 +21,14 @@ export function AppProviders({ children }: { children: ReactNode }): ReactElemen
   const systemScheme = useColorScheme();
   const isDark = (choice === 'system' ? systemScheme : choice) === 'dark';
   const base = isDark ? mossTheme : creamTheme;
-  const theme = useIsMotionReduced() ? { ...base, animation: { scale: 0 } } : base;
+  const scale = useIsMotionReduced() ? 0 : 1;
+  const theme = useMemo(() => ({ ...base, animation: { scale } }), [base, scale]);
   return (
     <GestureHandlerRootView style={[styles.fill, { backgroundColor: theme.colors.background }]}>
       <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
         <StatusBar style={isDark ? 'light' : 'dark'} />
-        {children}
+        {/* PaperProvider resets the animation scale of any theme that it is given. */}
+        <ThemeProvider theme={theme}>{children}</ThemeProvider>
       </PaperProvider>
     </GestureHandlerRootView>
   );

@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { BarButton } from '@ui/BarButton';
+import { useFirstFocus } from '@ui/useFirstFocus';
 import { useFocusReturn } from '@ui/useFocusReturn';
 
 import { SheetHost } from './SheetHost';
@@ -25,14 +26,16 @@ export function goBack(): void {
 export function PageFrame({ title, children }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const heading = useRef<View>(null);
   useFocusReturn();
+  useFirstFocus(heading);
   return (
     <SafeAreaView style={[styles.fill, { backgroundColor: colors.elevation.level2 }]}>
       <View role="banner" style={styles.header}>
         <BarButton icon="arrow-left" label={t('common.back')} onPress={goBack} />
-        <Text variant="titleLarge" role="heading" style={styles.title}>
-          {title}
-        </Text>
+        <View ref={heading} accessible role="heading" tabIndex={-1} style={styles.title}>
+          <Text variant="titleLarge">{title}</Text>
+        </View>
       </View>
       <View role="main" tabIndex={-1} style={[styles.fill, { backgroundColor: colors.background }]}>
         {children}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -15,7 +15,13 @@ import { AltitudeTrack } from './AltitudeTrack';
 
 const STEP_M = 100;
 
-export function AltitudeCard({ hint }: { hint?: string }): ReactElement {
+interface Props {
+  hint?: string;
+  /** More words, beside the altitude. */
+  children: ReactNode;
+}
+
+export function AltitudeCard({ hint, children }: Props): ReactElement {
   const { t } = useTranslation();
   const units = useSettings((settings) => settings.units);
   const aboveGroundM = useFlight((flight) => Math.round(flight.aboveGroundM));
@@ -28,6 +34,7 @@ export function AltitudeCard({ hint }: { hint?: string }): ReactElement {
         <Text variant="labelLarge" style={styles.value}>
           {isCramped ? height : valueText}
         </Text>
+        {children}
         <Text variant="bodySmall" style={styles.note}>
           {t('terrain.stretch', { factor: HEIGHT_STRETCH })}
         </Text>

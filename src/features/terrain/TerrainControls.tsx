@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { Platform, StyleSheet, View, useWindowDimensions, type TextStyle } from 'react-native';
 import { Text } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
@@ -21,7 +21,7 @@ import { AltitudeCard } from './AltitudeCard';
 import { FlightPad } from './FlightPad';
 import { TerrainNotices } from './TerrainNotices';
 
-/** Below this the flight buttons would hide too much of the view to start open. */
+/** Below this the labels need all of the sky, and the flight buttons start closed. */
 const ROOMY_HEIGHT = 600;
 /** Below this, at normal text size, the chips give way to the view. Other tabs have them. */
 const CHIPS_HEIGHT = 440;
@@ -31,16 +31,15 @@ function lookAround(): void {
   router.push(headingDeg === undefined ? '/look' : `/look?heading=${headingDeg.toFixed(1)}`);
 }
 
-function Heading(): ReactElement | null {
+function Heading(props: {
+  variant: 'labelLarge' | 'bodySmall';
+  style: TextStyle;
+}): ReactElement | null {
   const { t } = useTranslation();
   const bearing = useFlightCamera(({ camera }) => camera && bearingText(camera.headingDeg));
   const isCramped = useIsCramped();
   if (!bearing) return null;
-  return (
-    <Text variant="labelLarge" style={styles.heading}>
-      {isCramped ? bearing : t('terrain.facing', { bearing })}
-    </Text>
-  );
+  return <Text {...props}>{isCramped ? bearing : t('terrain.facing', { bearing })}</Text>;
 }
 
 export function TerrainControls({ zones }: { zones: KeepOutZones }): ReactElement {
@@ -48,8 +47,8 @@ export function TerrainControls({ zones }: { zones: KeepOutZones }): ReactElemen
   const isWide = useIsWide();
   const { height } = useWindowDimensions();
   const fontScale = useFontScale();
-  const isCramped = useIsCramped();
-  const isRoomy = isWide && height / fontScale > ROOMY_HEIGHT;
+  const isLow = height / fontScale < ROOMY_HEIGHT;
+  const isRoomy = isWide && !isLow;
   const look = {
     icon: 'panorama-variant-outline',
     label: t('screens.look'),
@@ -61,14 +60,16 @@ export function TerrainControls({ zones }: { zones: KeepOutZones }): ReactElemen
       edges={isWide ? ['right', 'bottom'] : ['left', 'right']}
       style={[StyleSheet.absoluteFill, styles.layer]}
     >
-      <View style={[styles.row, styles.top]}>
-        <KeepOut zones={zones} style={styles.shrinks}>
-          <Heading />
-        </KeepOut>
-        <KeepOut zones={zones} style={styles.shrinks}>
-          {isCramped ? <RoundButton {...look} /> : <ActionButton mode="contained" {...look} />}
-        </KeepOut>
-      </View>
+      {!isLow && (
+        <View style={[styles.row, styles.top]}>
+          <KeepOut zones={zones} style={styles.shrinks}>
+            <Heading variant="labelLarge" style={styles.heading} />
+          </KeepOut>
+          <KeepOut zones={zones} style={styles.shrinks}>
+            <ActionButton mode="contained" {...look} />
+          </KeepOut>
+        </View>
+      )}
       <View style={styles.notices}>
         <KeepOut zones={zones} style={styles.noticeStack}>
           <NoticeStack>
@@ -78,13 +79,18 @@ export function TerrainControls({ zones }: { zones: KeepOutZones }): ReactElemen
       </View>
       <View style={[styles.row, styles.bottom]}>
         <KeepOut zones={zones} style={styles.altitude}>
-          <AltitudeCard hint={isRoomy && Platform.OS === 'web' ? t('terrain.hint') : undefined} />
-          <RoundButton
-            icon="gamepad-outline"
-            label={t(isPadOpen ? 'terrain.hidePad' : 'terrain.showPad')}
-            active={isPadOpen}
-            onPress={() => setPadOpen(!isPadOpen)}
-          />
+          <AltitudeCard hint={isRoomy && Platform.OS === 'web' ? t('terrain.hint') : undefined}>
+            {isLow && <Heading variant="bodySmall" style={styles.lowHeading} />}
+          </AltitudeCard>
+          <View style={[styles.buttons, isWide && styles.flat]}>
+            {isLow && <RoundButton {...look} />}
+            <RoundButton
+              icon="gamepad-outline"
+              label={t(isPadOpen ? 'terrain.hidePad' : 'terrain.showPad')}
+              active={isPadOpen}
+              onPress={() => setPadOpen(!isPadOpen)}
+            />
+          </View>
         </KeepOut>
         {isPadOpen && (
           <KeepOut zones={zones} style={styles.pad}>
@@ -115,7 +121,7 @@ const styles = StyleSheet.create({
   notices: {
     flex: 1,
     paddingHorizontal: GUTTER,
-    paddingVertical: 4,
+    paddingVertical: 8,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
@@ -129,6 +135,9 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     gap: 8,
   },
+  lowHeading: { color: OVERLAY.quietText },
+  buttons: { gap: 8 },
+  flat: { flexDirection: 'row' },
   pad: { marginLeft: 'auto' },
   chips: { minHeight: 8, alignSelf: 'flex-start', maxWidth: '100%' },
 });
