@@ -18,6 +18,7 @@ const SAMPLES = [
   ['<button style="min-height: 40px">Go</button>', ['small target']],
   ['<button class="dot" style="min-height: 18px">Go</button>', []],
   ['<button tabindex="-1">Go</button>', ['no Tab stop']],
+  ['<div aria-hidden="true"><button>Go</button></div>', ['unseen Tab stop']],
   ['<button style="outline: none">Go</button>', ['no focus ring']],
   ['<button style="margin-left: 400px">Go</button>', ['cut control', 'cut text']],
   ['<button class="pin" style="margin-left: 400px">Go</button>', []],

@@ -45,7 +45,10 @@ test("Saved's dialogs take, hold and return the focus", async ({ page }) => {
 
   await reach(page, button(page, 'Rename'));
   await expect(field(page, 'Name')).toBeFocused();
-  await page.keyboard.type('x');
+  await field(page, 'Name').fill('');
+  await page.keyboard.press('Enter');
+  await expect(dialog(page, 'Rename')).toContainText('Enter a name');
+  await expect(field(page, 'Name')).toBeFocused();
   await page.keyboard.press('Escape');
   await expect(button(page, 'Keep editing')).toBeFocused();
   await reach(page, button(page, 'Discard'));

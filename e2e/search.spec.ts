@@ -52,6 +52,14 @@ test('Acceptance check 11: an online place becomes the viewpoint', async ({ page
   expect(asked).toEqual(['?q=1600+Pennsylvania+Avenue']);
 });
 
+test('"Set as viewpoint" on a result leaves Search for a view', async ({ page }) => {
+  await field(page).fill('pikes peak');
+  await hits(page).first().click();
+  await page.getByRole('button', { name: 'Set as viewpoint' }).click();
+  await expect(page.getByText('Viewpoint moved to Pikes Peak')).toBeVisible();
+  await expect(page.getByTestId('viewpoint-bar')).toContainText('38.84');
+});
+
 test('a refusal gives a toast, and local results stay', async ({ page }) => {
   await page.route(`${TEST_SITE.placesUrl}*`, (route) => route.fulfill({ status: 429 }));
   await field(page).fill('denver');

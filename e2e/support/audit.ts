@@ -44,7 +44,8 @@ export async function themeFaults(page) {
  * What axe cannot see, in the front dialog or sheet, or else in the whole page: controls with no
  * sayable name, 44-point target, Tab stop or focus ring, or out of reach, and text that is cut.
  * Selectors in `allow` excuse what is `dense` from the target size, and what is `floating` in a
- * picture from running off its edge or under something else.
+ * picture from running off its edge or under something else. What is `shortened` on purpose
+ * may have cut text.
  */
 export async function layoutFaults(page, allow = {}) {
   await settle(page);

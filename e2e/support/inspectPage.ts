@@ -1,5 +1,5 @@
 /** Runs in the page, so it can use nothing from outside itself. See `layoutFaults`. */
-export function inspectPage({ dense = ':not(*)', floating = ':not(*)' }) {
+export function inspectPage({ dense = ':not(*)', floating = ':not(*)', shortened = ':not(*)' }) {
   const ROLES = ['button', 'link', 'tab', 'radio', 'switch', 'checkbox', 'slider', 'menuitem'];
   const CONTROL = `a[href], button, input, textarea, ${ROLES.map((role) => `[role=${role}]`)}`;
   const AXES = [
@@ -96,11 +96,18 @@ export function inspectPage({ dense = ':not(*)', floating = ':not(*)' }) {
     const isFaint = parseFloat(outlineWidth) < 2 || /^rgba.*, 0\)$/.test(outlineColor);
     if (outlineStyle === 'none' || isFaint) report('no focus ring');
   }
+
+  for (const stop of scope.querySelectorAll(`[aria-hidden=true] :is(${CONTROL})`)) {
+    stop.focus({ preventScroll: true });
+    if (stop.tabIndex >= 0 && document.activeElement === stop)
+      faults.add(`unseen Tab stop: ${stop.ariaLabel}`);
+  }
   document.activeElement.blur();
   focused.focus({ preventScroll: true });
 
   const range = document.createRange();
   for (const text of textsIn(scope)) {
+    if (text.parentElement.closest(shortened)) continue;
     range.selectNodeContents(text);
     // A font's box is taller than its letters.
     const slackPx = parseFloat(getComputedStyle(text.parentElement).fontSize) / 6;

@@ -41,6 +41,8 @@ export function TextField({ label, error, hint, onBlur, style, ...input }: Props
         accessibilityHint={message}
         keyboardAppearance={dark ? 'dark' : 'light'}
         placeholderTextColor={colors.onSurfaceVariant}
+        // A refused form leaves the user in the field.
+        blurOnSubmit={input.onSubmitEditing ? false : undefined}
         onFocus={() => setIsFocused(true)}
         onBlur={() => {
           setIsFocused(false);

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { greatCircleM, trueBearingDeg } from '@core/geo/sphere';
 import type { Landmark } from '@core/models/landmark';
 import { STATE_NAMES } from '@core/models/states';
+import { leaveSearchFor } from '@features/search/leaveSearch';
 import { bearingText, distanceText, heightText } from '@lib/format';
 import { focusMapOn } from '@state/mapFocus';
 import { saveLandmark, useIsLandmarkSaved } from '@state/saved';
@@ -44,9 +45,11 @@ export function LandmarkSheet({ landmark }: { landmark: Landmark }): ReactElemen
     isHere ? t('landmark.here') : sight,
   ];
 
+  const isInSearch = usePathname() === '/search';
   const standOn = (): void => {
     clearSelection();
     standOnLandmark(landmark);
+    if (isInSearch) leaveSearchFor(name);
   };
   const showOnMap = (): void => {
     closeSheet();

@@ -59,6 +59,8 @@ export function LandmarkMap(): ReactElement {
     <TabFrame>
       <View
         ref={frame}
+        // Flattened, it would let the controls' zIndex lift them over a sheet.
+        collapsable={false}
         onLayout={(event) => {
           onLayout(event);
           zones.remeasure();

@@ -9,5 +9,5 @@ export function moveViewpoint(place: LatLon): void {
   // A typed cruise altitude carries over; a GPS altitude belongs to the place left behind.
   const height = active.mode === 'manual' ? active : { altitudeM: 0, altitudeRef: 'agl' as const };
   setManualViewpoint({ ...height, ...place });
-  showToast(t('map.viewpointMoved', { place: latLonText(place) }));
+  showToast(t('viewpoint.moved', { place: latLonText(place) }));
 }

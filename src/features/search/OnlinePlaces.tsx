@@ -11,7 +11,6 @@ import {
   useIsOffline,
   type OnlinePlace,
 } from '@data/places';
-import { goBack } from '@features/shell/PageFrame';
 import { distanceText } from '@lib/format';
 import { useSettings } from '@state/settings';
 import { showToast } from '@state/toast';
@@ -21,6 +20,7 @@ import { Glyph } from '@ui/Glyph';
 import { PlaceRow } from '@ui/PlaceRow';
 import { GUTTER } from '@ui/theme';
 
+import { leaveSearchFor } from './leaveSearch';
 import { SectionTitle } from './SectionTitle';
 
 /** `places` is null until the reply comes. */
@@ -99,8 +99,7 @@ function OnlineRow({ place }: { place: OnlinePlace }): ReactElement {
 
   function goThere(): void {
     setManualViewpoint({ lat, lon, altitudeM: 0, altitudeRef: 'agl' }, { source: 'search' });
-    showToast(t('search.online.moved', { label }));
-    goBack();
+    leaveSearchFor(label);
   }
 
   return (

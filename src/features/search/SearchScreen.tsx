@@ -70,6 +70,8 @@ export function SearchScreen(): ReactElement {
       clearButtonMode="while-editing"
       inputMode="search"
       enterKeyHint="search"
+      // Only a narrow window needs the keyboard out of the way.
+      blurOnSubmit={!isWide}
       label={t('search.field')}
       error={isTooLong ? t('search.tooLong', { limit: MAX_QUERY_LENGTH }) : undefined}
       value={query}

@@ -11,6 +11,7 @@ import { FONT_ASSETS } from '@ui/fonts';
 import { useIsMotionReduced } from '@ui/useIsMotionReduced';
 
 import { AppProviders } from './AppProviders';
+import { useToastExpiry } from './useToastExpiry';
 
 export function AppRoot(): ReactElement {
   const [fontsLoaded, fontError] = useFonts(FONT_ASSETS);
@@ -20,6 +21,7 @@ export function AppRoot(): ReactElement {
   useEffect(() => storeAppAfterFirstScene(), []);
   useEffect(probeHorizonSupport, []);
   const isReady = isRestored && (fontsLoaded || fontError !== null);
+  useToastExpiry(isReady);
   return (
     <>
       {isRestored && (

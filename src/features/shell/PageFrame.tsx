@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,17 +8,12 @@ import { BarButton } from '@ui/BarButton';
 import { useFirstFocus } from '@ui/useFirstFocus';
 import { useFocusReturn } from '@ui/useFocusReturn';
 
+import { goBack } from './goBack';
 import { SheetHost } from './SheetHost';
 
 interface Props {
   title: string;
   children: ReactNode;
-}
-
-export function goBack(): void {
-  // A page opened by a link has nothing behind it.
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
 }
 
 /** A page above the tabs: a title, a way back, and the sheets. */

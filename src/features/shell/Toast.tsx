@@ -4,10 +4,6 @@ import { Snackbar } from 'react-native-paper';
 
 import { showToast, useToast } from '@state/toast';
 
-const LEAST_MS = 5000;
-/** A slow reader's pace. */
-const MS_PER_LETTER = 90;
-
 /** Lets taps through to the controls under it. `isAtTop` keeps it off a sheet's buttons. */
 export function Toast({ isAtTop }: { isAtTop: boolean }): ReactElement {
   const text = useToast((toast) => toast.text);
@@ -22,7 +18,7 @@ export function Toast({ isAtTop }: { isAtTop: boolean }): ReactElement {
         <Snackbar
           key={text}
           visible
-          duration={Math.max(LEAST_MS, text.length * MS_PER_LETTER)}
+          duration={Infinity}
           onDismiss={() => showToast(null)}
           wrapperStyle={styles.wrapper}
           style={styles.bar}

@@ -24,7 +24,8 @@ interface Props {
 export function AltitudeCard({ hint, children }: Props): ReactElement {
   const { t } = useTranslation();
   const units = useSettings((settings) => settings.units);
-  const aboveGroundM = useFlight((flight) => Math.round(flight.aboveGroundM));
+  // To whole metres, a typed 3,000 ft would read 2,999.
+  const aboveGroundM = useFlight((flight) => Math.round(flight.aboveGroundM * 10) / 10);
   const height = heightText(aboveGroundM, units);
   const valueText = t('terrain.aboveGround', { height });
   const isCramped = useIsCramped();

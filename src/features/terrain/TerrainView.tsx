@@ -33,6 +33,8 @@ export function TerrainView({ size, onFail }: { size: SizePx; onFail: () => void
   return (
     <View
       ref={frame}
+      // Flattened, it would let the controls' zIndex lift them over a sheet.
+      collapsable={false}
       testID="terrain-view"
       onLayout={zones.remeasure}
       style={[styles.fill, { backgroundColor: colors.haze }]}

@@ -6,7 +6,6 @@ export const map = {
   showViewpoint: 'Show the viewpoint',
   setViewpoint: 'Set viewpoint at map center',
   viewpoint: 'Viewpoint',
-  viewpointMoved: 'Viewpoint moved to {{place}}',
   notDownloaded: 'Area not downloaded',
   failed: 'The map could not be shown',
   failedHint:

@@ -20,7 +20,6 @@ export const search = {
     title: 'Online places',
     none: 'No address or business was found.',
     spoken: '{{label}}, {{distance}}, set as viewpoint',
-    moved: 'Viewpoint moved to {{label}}',
     failed: 'Online search failed. {{reason}}',
     faults: {
       unset: 'This build has no address for it.',

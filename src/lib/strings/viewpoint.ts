@@ -28,6 +28,7 @@ export const viewpoint = {
   heightOver: { agl: '{{height}} above ground', msl: '{{height}} above sea level' },
   apply: 'Set viewpoint',
   save: 'Save viewpoint',
+  moved: 'Viewpoint moved to {{place}}',
   badLink: 'The position in the link was ignored. {{reason}}',
   faults: {
     lat: {
