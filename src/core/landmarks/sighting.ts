@@ -5,6 +5,7 @@ import type { ActiveViewpoint, Observer } from '@core/models/position';
 import { RADII_KM } from '@core/models/settings';
 import type { Sighting } from '@core/models/sighting';
 import type { Pack } from '@core/pack/reader';
+import { BULKS } from '@core/terrain/bulk';
 import { placeObserver } from '@core/terrain/observer';
 import { loadRelief, type Relief } from '@core/terrain/relief';
 import { aimHeightM, sightLinesFrom, type SightLines } from '@core/terrain/sightLines';
@@ -41,13 +42,18 @@ export function sightingOf(
 ): Sighting {
   const distanceM = greatCircleM(observer, landmark);
   const bearingDeg = trueBearingDeg(observer, landmark);
-  const angleDeg = elevationAngleDeg(observer.eyeMslM, aimHeightM(ground, landmark), distanceM);
+  const aimM = aimHeightM(ground, landmark);
+  const angleDeg = elevationAngleDeg(observer.eyeMslM, aimM, distanceM);
+  // A town shows by its roofs, and ground that is part of a place cannot hide it.
+  const { heightM, radiusM } = BULKS[landmark.kind][landmark.prominence]!;
+  const topDeg =
+    heightM > 0 ? elevationAngleDeg(observer.eyeMslM, aimM + heightM, distanceM) : angleDeg;
   return {
     landmark,
     distanceM,
     bearingDeg,
     elevationAngleDeg: angleDeg,
-    visible: sightLines.isVisible(bearingDeg, distanceM, angleDeg),
+    visible: distanceM <= radiusM || sightLines.isVisible(bearingDeg, distanceM - radiusM, topDeg),
     rank: rankOf(landmark.kind, landmark.prominence, distanceM, angleDeg),
   };
 }
