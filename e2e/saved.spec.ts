@@ -1,5 +1,6 @@
 import { expect, expectAccessible, test } from './support';
 import { button, dialog, field, typeViewpoint, viewpointBar } from './support/controls';
+import { touchStroke } from './support/horizon';
 import { FORMAT_1, campRecords, seedStorage } from './support/storage';
 
 const PIKES_KEY = 'landmarks/saved/landmark/gnis:204770';
@@ -119,6 +120,38 @@ test('a swipe asks to delete, and does not open the entry', async ({ page }) => 
   }
   await expect(page.getByTestId('saved-entry')).toHaveText([/Camp 2/]);
   await expect(page).toHaveURL(/saved/);
+});
+
+test.describe('by touch', () => {
+  test.use({ hasTouch: true });
+
+  test('a stroke up scrolls the cards, and only a long one left deletes', async ({
+    page,
+    devtools,
+  }) => {
+    await seedStorage(page, campRecords(40));
+    await page.goto('/saved');
+    await expect(card(page, 'Camp 9')).toBeVisible();
+    await touchStroke(devtools, [
+      [300, 100],
+      [260, 100],
+    ]);
+    await touchStroke(devtools, [
+      [300, 600],
+      [290, 300],
+    ]);
+    await expect(card(page, 'Camp 1')).not.toBeInViewport();
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await page.getByTestId('saved-list').evaluate((list) => (list.scrollTop = 0));
+    await expect(async () => {
+      const y = (await card(page, 'Camp 8').boundingBox()).y + 30;
+      await touchStroke(devtools, [
+        [300, y],
+        [120, y],
+      ]);
+      await expect(page.getByRole('dialog')).toContainText('Delete “Camp', { timeout: 2000 });
+    }).toPass();
+  });
 });
 
 test('a landmark opens whether or not this pack holds it', async ({ page }) => {

@@ -7,7 +7,7 @@ import { useScene } from '@state/scene';
 /** One choice for Radar and Nearby, so that the list always matches the disc. */
 export const useShowsHidden = create<boolean>(() => false);
 
-export interface Listed {
+interface Listed {
   /** Best rank first. */
   sightings: readonly Sighting[];
   hiddenCount: number;

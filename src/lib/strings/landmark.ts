@@ -3,7 +3,8 @@ export const landmark = {
   bearing: 'True bearing',
   elevation: 'Elevation',
   groundElevation: 'Elevation, estimated',
-  about: '~{{height}}',
+  // In this typeface a tilde looks like a minus sign.
+  about: '≈{{height}}',
   inView: 'in view',
   hidden: 'behind terrain',
   height: '{{height}} tall',
