@@ -87,7 +87,8 @@ const styles = StyleSheet.create({
   button: { minHeight: TOUCH_TARGET, justifyContent: 'center', outlineOffset: -4 },
   tab: {
     alignItems: 'center',
-    paddingVertical: 4,
+    minHeight: 28,
+    paddingVertical: 1,
     borderWidth: 1,
     borderColor: OVERLAY.edge,
     backgroundColor: OVERLAY.fill,
