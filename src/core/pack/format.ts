@@ -6,7 +6,7 @@ import { joinAligned } from './columns';
 import { PackError } from './packError';
 
 /** Raise with any change to the container or to what an entry holds. */
-const FORMAT_VERSION = 2;
+const FORMAT_VERSION = 3;
 /** "LMPK" */
 const MAGIC = 0x4b504d4c;
 const HEADER_BYTES = 24;
@@ -14,9 +14,6 @@ const HEADER_BYTES = 24;
 const MARKUP = /^(\xEF\xBB\xBF)?\s*</;
 
 export const MANIFEST_FILE = 'manifest.bin';
-
-/** Entries are deflated in pieces of this size, each a few milliseconds of work on Hermes. */
-export const PIECE_BYTES = 16_384;
 
 /** What the build says about a pack. */
 export interface PackAbout {

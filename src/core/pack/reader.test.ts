@@ -108,8 +108,14 @@ test('no flipped bit in any file goes unnoticed', async () => {
   }
 });
 
+test.each([1, 16_384, 20_001, 40_000])('an entry cut at byte %i reads whole', async (cutAt) => {
+  const bytes = ramp(40_000, 3);
+  const pack = await openPackFiles(packFiles([{ key: 'cut', file: 'one', bytes, cutAt }]));
+  expect(same(await read(pack, 'cut'), bytes)).toBe(true);
+});
+
 test('a very large entry is read in many steps, and damage at its far end is found', async () => {
-  const entries = [{ key: 'large', file: 'one', bytes: ramp(600_000, 3) }];
+  const entries = [{ key: 'large', file: 'one', bytes: ramp(600_000, 3), isStored: true }];
   const files = packFiles(entries);
   const pack = await openPackFiles(files);
   expect(same(await read(pack, 'large'), entries[0].bytes)).toBe(true);

@@ -8,7 +8,6 @@ import {
   DIRECTORY,
   MANIFEST,
   MANIFEST_FILE,
-  PIECE_BYTES,
   STORED_ENTRY,
   decodeFile,
   hashKey,
@@ -125,9 +124,9 @@ function* findEntry(
 function* inflateEntry(stored: Uint8Array, rawBytes: number): Job<Uint8Array> {
   const { pieceBytes, pieces } = decodeColumns(STORED_ENTRY, stored);
   const raw = new Uint8Array(rawBytes);
-  for (let piece = 0, offset = 0; piece < pieceBytes.length; piece++) {
-    const out = raw.subarray(piece * PIECE_BYTES, (piece + 1) * PIECE_BYTES);
-    inflateSync(pieces.subarray(offset, offset + pieceBytes[piece]!), { out });
+  for (let piece = 0, offset = 0, filled = 0; piece < pieceBytes.length; piece++) {
+    const out = raw.subarray(filled);
+    filled += inflateSync(pieces.subarray(offset, offset + pieceBytes[piece]!), { out }).length;
     offset += alignTo8(pieceBytes[piece]!);
     yield;
   }

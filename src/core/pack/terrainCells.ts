@@ -65,7 +65,8 @@ export function terrainCellEntries(grid: TerrainGrid, pins: readonly Pin[] = [])
     blockSlope: blockSlope.map((slope) => Math.min(255, Math.ceil(Math.sqrt(slope) * SLOPE_STEPS))),
   });
   const key = terrainKey(south, west);
-  const entries: PackEntry[] = [{ key, file: regionFile(south, west), bytes }];
+  const cutAt = decodeColumns(TERRAIN_CELL, bytes).escapes.byteOffset;
+  const entries: PackEntry[] = [{ key, file: regionFile(south, west), bytes, cutAt }];
   const file = stripFile(south, west);
   for (let start = 0; !isCoded && start < postsM.length; start += STRIP_POSTS) {
     const strip = new Uint8Array(postsM.slice(start, start + STRIP_POSTS).buffer);

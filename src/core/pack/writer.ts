@@ -5,7 +5,6 @@ import {
   DIRECTORY,
   MANIFEST,
   MANIFEST_FILE,
-  PIECE_BYTES,
   STORED_ENTRY,
   checksumOf,
   encodeFile,
@@ -22,10 +21,12 @@ export interface PackEntry {
   bytes: Uint8Array;
   /** Left at full size, for what would take too long to inflate. */
   isStored?: boolean;
+  /** Where bytes of another sort begin. A piece ends there, so that each sort gets its own codes. */
+  cutAt?: number;
 }
 
-/** A larger entry would keep a view waiting over 100 ms on Hermes, so its pieces are left as they are. */
-const MAX_DEFLATED_BYTES = 500_000;
+/** Entries are deflated in pieces of up to this size, each a few milliseconds of work on Hermes. */
+const PIECE_BYTES = 16_384;
 
 export const REGION_DEG = 4;
 
@@ -72,16 +73,18 @@ export function writePack(
   return files;
 }
 
-function storeEntry({ key, file, bytes, isStored }: PackEntry): StoredEntry {
+function storeEntry({ key, file, bytes, isStored, cutAt = 0 }: PackEntry): StoredEntry {
   const fileName = `${file}.bin`;
   // Android turns asset names into resource names, which allow little else.
   if (!/^[a-z0-9_-]+$/.test(file) || fileName === MANIFEST_FILE) {
     throw new Error(`"${file}" cannot name a pack file.`);
   }
-  const level = isStored || bytes.length > MAX_DEFLATED_BYTES ? 0 : 9;
+  const level = isStored ? 0 : 9;
   const pieces: Uint8Array[] = [];
-  for (let start = 0; start < bytes.length; start += PIECE_BYTES) {
-    pieces.push(deflateSync(bytes.subarray(start, start + PIECE_BYTES), { level }));
+  for (const part of [bytes.subarray(0, cutAt), bytes.subarray(cutAt)]) {
+    for (let start = 0; start < part.length; start += PIECE_BYTES) {
+      pieces.push(deflateSync(part.subarray(start, start + PIECE_BYTES), { level }));
+    }
   }
   const stored = encodeColumns(STORED_ENTRY, {
     pieceBytes: pieces.map((piece) => piece.length),
