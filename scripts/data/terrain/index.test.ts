@@ -88,6 +88,7 @@ test('a summit on the antimeridian is raised on both sides, gently', async () =>
 test.each([
   ['a summit in feet', { kind: 'peak', elevationM: 3400 }],
   ['a summit below the grid', { kind: 'peak', elevationM: 0 }],
+  ['a summit of unknown height on a plain', { kind: 'peak' }],
   ['a town sunk in a plain', { kind: 'city', elevationM: 900 }],
 ])('%s leaves the grid alone', async (_, fields) => {
   const { heightAtM } = await build(
@@ -95,6 +96,15 @@ test.each([
     [testLandmark({ ...HERE, ...fields })],
   );
   expect(heightAtM(HERE.lat, HERE.lon)).toBe(1000);
+});
+
+test('a summit of unknown height is not hidden by the rounded top of its own hill', async () => {
+  // The grid's top lies 330 m short of the summit.
+  const hillM = (lat, lon) => Math.max(0, 600 - 15_000 * Math.hypot(lat - 40.5, lon + 105.5));
+  const peak = testLandmark({ lat: 40.503, lon: -105.5 });
+  const { entries } = await build([tiff(BOX, 30, hillM)], [peak]);
+  const { look } = await standAt(await packOf(entries), { lat: 40.1, lon: -105.5 });
+  expect(look(peak).visible).toBe(true);
 });
 
 test('terrain far from every landmark is left out', async () => {

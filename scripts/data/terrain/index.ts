@@ -40,7 +40,7 @@ export async function terrainEntries(
     ([index, grid]) => pinsByCell.has(index) || grid.postsM.some(Boolean),
   );
   const entries = land.flatMap(([index, grid]) => terrainCellEntries(grid, pinsByCell.get(index)));
-  log(`${land.length} terrain cells, drawn to ${pins.length} known heights`);
+  log(`${land.length} terrain cells, drawn to ${pins.length} summits and valley floors`);
   return { entries, heightAtM: worldOf(grids, pinsByCell).heightAtM };
 }
 

@@ -12,14 +12,18 @@ const SUMMIT_REACH_PER_LIFT = 3;
 const LONE_SUMMIT_M = 150;
 /** Ship Rock stands four times as high above the 30″ grid as the grid around it varies. */
 const LIFT_PER_RANGE = 4;
+/** Of the fall around it, most summits of known height stand more than this share above the grid. */
+const LIFT_PER_FALL = 0.2;
 /** Less than this is within the error of the sources. */
-const MIN_VALLEY_DEPTH_M = 15;
+const SOURCE_ERROR_M = 15;
 
 /** Null unless the landmark's height is believable, and tells more than the grid does. */
 export function pinOf(grid: Relief, landmark: Landmark): Pin | null {
-  const { kind, lat, lon, elevationM: heightM } = landmark;
+  const { kind, lat, lon } = landmark;
   // A park's point may be anywhere in it, and a dam's height may be its crest's.
-  if (heightM === null || kind === 'park' || kind === 'structure') return null;
+  if (kind === 'park' || kind === 'structure') return null;
+  const heightM = landmark.elevationM ?? (kind === 'peak' ? likelySummitM(grid, landmark) : null);
+  if (heightM === null) return null;
   const spacingM = postSpacingM(grid, landmark);
   const liftM = heightM - grid.heightAtM(lat, lon);
   if (spacingM === 0) return null;
@@ -29,8 +33,14 @@ export function pinOf(grid: Relief, landmark: Landmark): Pin | null {
     const reachM = SUMMIT_REACH_POSTS * spacingM + SUMMIT_REACH_PER_LIFT * liftM;
     return { lat, lon, heightM, reachM, isSummit: true };
   }
-  if (-liftM < MIN_VALLEY_DEPTH_M || -liftM > valleyRoomM(grid, landmark)) return null;
+  if (-liftM < SOURCE_ERROR_M || -liftM > valleyRoomM(grid, landmark)) return null;
   return { lat, lon, heightM, reachM: VALLEY_REACH_POSTS * spacingM, isSummit: false };
+}
+
+/** A summit with no listed height is still a top, which the grid rounds off as it does the others. */
+function likelySummitM(grid: Relief, place: LatLon): number | null {
+  const liftM = LIFT_PER_FALL * surroundingsM(grid, place).fallM;
+  return liftM < SOURCE_ERROR_M ? null : grid.heightAtM(place.lat, place.lon) + liftM;
 }
 
 /** Guards against feet given as metres, and summits listed in the wrong place. */
