@@ -68,13 +68,12 @@ test('a refusal gives a toast, and local results stay', async ({ page }) => {
   await expect(hits(page).first()).toHaveAccessibleName(/^Denver, city/);
 });
 
-test('well-known places come first, however they are typed', async ({ page, packEdition }) => {
+test('well-known places come first, however they are typed', async ({ page }) => {
   for (const [query, first] of [
     ['mt rainier', /^Mount Rainier, peak/],
     ['mount st. helens', /^Mount (Saint|St\.) Helens, peak/],
     ['canon city', /^Ca[ñn]on City, city.*Colorado$/],
-    // The starter pack holds nothing of this name.
-    ...(packEdition === 'full' ? [['haleakala', /^Haleakal[āa]/]] : []),
+    ['haleakala', /^Haleakalā, peak/],
     ['springfield il', /^Springfield, city.*Illinois$/],
   ]) {
     await field(page).fill(query);
