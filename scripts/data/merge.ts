@@ -1,6 +1,6 @@
-import { RAD_PER_DEG } from '@core/geo/angles';
-import { EARTH_RADIUS_M, greatCircleM } from '@core/geo/sphere';
+import { greatCircleM } from '@core/geo/sphere';
 import type { LandmarkKind } from '@core/models/landmark';
+import { M_PER_DEG } from '@core/terrain/cell';
 
 import { isGone, isLandmarkStructure, isSlur, nameKey } from './names';
 import { type Nearest, nearestAmong } from './nearest';
@@ -41,8 +41,6 @@ const MISSED_SUMMIT_M = 50;
 const CURRENT_KINDS: readonly LandmarkKind[] = ['peak', 'lake', 'city'];
 /** Ids from GNIS itself, best first.  */
 const GNIS_SOURCES = ['gnis', 'gnis2021'];
-
-const M_PER_DEG = EARTH_RADIUS_M * RAD_PER_DEG;
 
 function idPrecedence(id: string): number {
   const index = GNIS_SOURCES.indexOf(sourceOf(id));

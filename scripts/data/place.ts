@@ -1,5 +1,4 @@
-import type { LandmarkKind } from '@core/models/landmark';
-import type { LatLon } from '@core/models/position';
+import type { Landmark, LandmarkKind } from '@core/models/landmark';
 
 /** What a source knows about how much a place matters. Merged places keep the most of each. */
 export interface Standing {
@@ -17,14 +16,11 @@ export interface Standing {
   runwayM: number;
 }
 
+type Facts = Omit<Landmark, 'sourceId' | 'prominence'>;
+type Editable<Fields> = { -readonly [Name in keyof Fields]: Fields[Name] };
+
 /** One source's account of a place, and also what several accounts merge into. */
-export interface Place extends LatLon {
-  id: string;
-  name: string;
-  kind: LandmarkKind;
-  elevationM: number | null;
-  heightM: number | null;
-  state: string;
+export interface Place extends Editable<Facts> {
   standing: Partial<Standing>;
   /** Other spellings, used only to recognise the place in another source. */
   aliases?: string[];
