@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useAnimatedReaction, useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { startMapper, stopMapper, useSharedValue, type SharedValue } from 'react-native-reanimated';
 
 import { wrap180 } from '@core/geo/angles';
 import type { Landmark } from '@core/models/landmark';
@@ -69,11 +69,16 @@ export function LabelLayer(props: Props): ReactElement {
     [mounted, lens, keepOut, topPx, maxLabels],
   );
   const { shared } = feed;
-  useAnimatedReaction(
-    () => shared.get(),
-    (pose) => frame.set(pose ? frameLabels(input, pose, frame.get()) : {}),
-    [input],
-  );
+  // A reaction names no output, so labels could be placed before it ran, and trail by a frame.
+  useEffect(() => {
+    const project = (): void => {
+      'worklet';
+      const pose = shared.get();
+      frame.set(pose ? frameLabels(input, pose, frame.get()) : {});
+    };
+    const mapper = startMapper(project, [shared], [frame as SharedValue<unknown>]);
+    return () => stopMapper(mapper);
+  }, [input, shared, frame]);
 
   // Slanted labels stand closer than a thumb is wide, so a near miss counts.
   const nearMiss = Gesture.Tap()
