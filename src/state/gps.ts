@@ -33,13 +33,14 @@ export function startGps(): () => void {
     if (seconds < Infinity) silenceTimer = setTimeout(() => lose('unavailable'), seconds * 1000);
   }
 
-  function onFix({ position, trackDeg, lifeS }: Fix): void {
+  function onFix({ position, trackDeg, isRough, lifeS }: Fix): void {
     const { active, jumps } = useViewpoint.getState();
     expectFixWithin(lifeS);
     useViewpoint.setState({
       active: { mode: 'gps', ...position },
       location: 'fixed',
       trackDeg,
+      isRough,
       jumps: active.mode === 'gps' ? jumps : jumps + 1,
     });
   }

@@ -14,6 +14,8 @@ interface ViewpointState extends ViewpointChoice {
   location: 'unasked' | 'waiting' | 'fixed' | 'denied' | 'unavailable';
   /** The GPS course over the ground, from true north, while moving. */
   trackDeg: number | null;
+  /** The last fix may be kilometres off, as when only approximate location is allowed. */
+  isRough: boolean;
   /** Rises on each "go there", but not as GPS or a drag moves the viewpoint along. */
   jumps: number;
   /** Rises each time that the user asks for GPS. */
@@ -32,6 +34,7 @@ export const useViewpoint = create<ViewpointState>(() => ({
   wantsGps: true,
   location: 'unasked',
   trackDeg: null,
+  isRough: false,
   jumps: 0,
   gpsRequests: 0,
 }));

@@ -5,6 +5,7 @@ export interface Fix {
   position: Position;
   /** From true north; null at rest, where a receiver's course is noise. */
   trackDeg: number | null;
+  isRough: boolean;
   /** How long the fix stands for "here" if no other follows. */
   lifeS: number;
 }
@@ -18,6 +19,7 @@ export interface LocationListener {
 interface Coords {
   latitude: number;
   longitude: number;
+  accuracy: number | null;
   altitude: number | null;
   altitudeAccuracy: number | null;
   heading: number | null;
@@ -31,6 +33,8 @@ interface Receiver {
 
 const MOVING_M_PER_S = 2;
 const LIFE_MOVING_S = 30;
+/** Approximate location is good to 2 km on Android, and to a few on iOS. */
+const ROUGH_M = 1000;
 
 export function fixFrom(coords: Coords, receiver: Receiver): Fix {
   const { altitude, altitudeAccuracy, heading, speed } = coords;
@@ -44,6 +48,7 @@ export function fixFrom(coords: Coords, receiver: Receiver): Fix {
       ? { ...place, altitudeM: altitude - geoidM, altitudeRef: 'msl' }
       : { ...place, altitudeM: 0, altitudeRef: 'agl' },
     trackDeg: isMoving && heading !== null && heading >= 0 ? heading : null,
+    isRough: (coords.accuracy ?? 0) >= ROUGH_M,
     lifeS: isMoving ? LIFE_MOVING_S : receiver.lifeAtRestS,
   };
 }

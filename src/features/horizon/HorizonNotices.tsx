@@ -10,7 +10,13 @@ import type { Camera } from './cameraState';
 import { openDeviceSettings } from './openDeviceSettings';
 
 type Topic =
-  'fallback' | 'cameraOff' | 'cameraFailed' | 'locationOff' | 'motionDenied' | 'noCompass';
+  | 'fallback'
+  | 'cameraOff'
+  | 'cameraFailed'
+  | 'locationOff'
+  | 'locationRough'
+  | 'motionDenied'
+  | 'noCompass';
 
 /** Until the app closes: someone who chose to do without the camera need not be told each time. */
 const useDismissed = create<Partial<Record<Topic, true>>>(() => ({}));
@@ -34,8 +40,12 @@ function TopicNotice({ topic, action }: TopicProps): ReactElement | null {
 }
 
 function LocationNotice(): ReactElement | null {
+  const { t } = useTranslation();
   const isDenied = useViewpoint(({ location }) => location === 'denied');
-  return isDenied ? <TopicNotice topic="locationOff" /> : null;
+  const isRough = useViewpoint((state) => state.active.mode === 'gps' && state.isRough);
+  if (isDenied) return <TopicNotice topic="locationOff" />;
+  const settings = { label: t('common.openSettings'), onPress: openDeviceSettings };
+  return isRough ? <TopicNotice topic="locationRough" action={settings} /> : null;
 }
 
 /** What is amiss while the sensors turn the view. */

@@ -15,9 +15,11 @@ import { CappedText } from '@ui/CappedText';
 import { Glyph } from '@ui/Glyph';
 import { useFontScale } from '@ui/textScale';
 import { GUTTER } from '@ui/theme';
+import { useIsWide } from '@ui/useIsWide';
 
 const GLYPHS = {
   gps: 'crosshairs-gps',
+  rough: 'crosshairs-question',
   lastFix: 'crosshairs-question',
   seeking: 'crosshairs-question',
   noSignal: 'crosshairs-off',
@@ -30,7 +32,8 @@ const COORDINATES_PX = 132;
 const ONE_LINE_PX = 240;
 
 function useMode(): keyof typeof GLYPHS {
-  return useViewpoint(({ active, location }) => {
+  return useViewpoint(({ active, location, isRough }) => {
+    if (active.mode === 'gps' && isRough) return 'rough';
     if (active.mode === 'gps') return location === 'fixed' ? 'gps' : 'lastFix';
     return location === 'waiting' ? 'seeking' : location === 'unavailable' ? 'noSignal' : 'manual';
   });
@@ -45,6 +48,7 @@ export function ViewpointBar(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const mode = useMode();
+  const isBesideRail = useIsWide();
   const units = useSettings((settings) => settings.units);
   const coordinates = useViewpoint(({ active }) => latLonText(active));
   const altitude = useScene(({ observer }) => observer && heightText(observer.altitudeMslM, units));
@@ -61,7 +65,7 @@ export function ViewpointBar(): ReactElement {
   return (
     <SafeAreaView
       role="banner"
-      edges={['top', 'left', 'right']}
+      edges={isBesideRail ? ['top', 'right'] : ['top', 'left', 'right']}
       style={[styles.bar, { backgroundColor: colors.elevation.level2 }]}
     >
       <Pressable

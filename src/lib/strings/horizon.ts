@@ -4,6 +4,8 @@ export const horizon = {
   cameraOff: 'The camera is off.',
   cameraFailed: 'The camera could not start.',
   locationOff: 'Location is off, so the labels are for the manual viewpoint.',
+  locationRough:
+    'Your location is approximate, so near labels may be far off. Allow precise location.',
   browserSettings:
     'Select the icon at the left of the address bar, and allow it under this site’s permissions.',
   calibrate:

@@ -9,6 +9,7 @@ export const viewpoint = {
     manual: 'Manual',
     seeking: 'Manual, finding GPS',
     noSignal: 'Manual, no GPS signal',
+    rough: 'Approximate',
     lastFix: 'Last fix',
     spoken: '{{mode}} {{place}}. Change viewpoint',
   },
