@@ -8,12 +8,11 @@ import type { Camera } from './cameraState';
 let hasAsked = false;
 
 async function isAllowed(): Promise<boolean> {
-  const mayAsk = !hasAsked;
+  // Android may pause the app even for a request that needs no prompt, which restarts the view.
+  const { granted, canAskAgain } = await ExpoCamera.getCameraPermissionsAsync();
+  if (granted || !canAskAgain || hasAsked) return granted;
   hasAsked = true;
-  const answer = mayAsk
-    ? await ExpoCamera.requestCameraPermissionsAsync()
-    : await ExpoCamera.getCameraPermissionsAsync();
-  return answer.granted;
+  return (await ExpoCamera.requestCameraPermissionsAsync()).granted;
 }
 
 /** The back camera. Horizon mounts anew on return from Settings, which picks up a new answer. */
