@@ -1,27 +1,36 @@
-import { Asset } from 'expo-asset';
-
 import { runJob } from '@core/work/job';
 import { packFiles } from '@test/pack';
 
 import { downloadAsync } from '../../../node_modules/expo-asset/build/ExpoAsset';
 import { bundledPackFiles } from './bundled';
 import { forgetPack, loadPack } from './index';
-import { readAsset } from './readAsset';
 
 const FILES = packFiles([{ key: 'k', file: 'one', bytes: Uint8Array.of(7) }]);
+const mockNames = [...FILES.keys()];
 const mockCache = new Map();
 
 jest.mock('./bundled');
 jest.unmock('expo-asset');
+jest.mock('@react-native/assets-registry/registry', () => ({
+  getAssetByID: (id) => ({ hash: `hash-${id}`, type: 'bin' }),
+}));
+jest.mock('../../../node_modules/expo-asset/build/resolveAssetSource', () => (id) => ({
+  uri: mockNames[id],
+}));
+// A build of the app's own, as against Expo Go.
+jest.mock('../../../node_modules/expo-asset/build/PlatformUtils', () => ({
+  IS_ENV_WITH_LOCAL_ASSETS: false,
+  getLocalAssets: () => ({}),
+}));
 jest.mock('../../../node_modules/expo-asset/build/ExpoAsset', () => ({ downloadAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({
   File: function File(uri) {
-    return { exists: mockCache.has(uri), bytes: async () => mockCache.get(uri) };
+    return { bytes: async () => mockCache.get(uri) };
   },
 }));
 
 function bundle(names) {
-  const context = (path) => path.split('/').pop();
+  const context = (path) => mockNames.indexOf(path.slice(2));
   context.keys = () => names.map((name) => `./${name}`);
   bundledPackFiles.mockReturnValue(context);
 }
@@ -52,8 +61,9 @@ test('a file that the bundle lacks, or the phone cannot unpack, is named', async
 });
 
 test('a copy that the system has cleared from its cache is unpacked again', async () => {
-  const asset = Asset.fromURI('one.bin');
-  await readAsset(asset, 'one.bin', false);
+  bundle(mockNames);
+  await runJob((await loadPack()).read('k'));
   mockCache.clear();
-  expect(await readAsset(asset, 'one.bin', false)).toBe(FILES.get('one.bin'));
+  forgetPack();
+  expect([...(await runJob((await loadPack()).read('k')))]).toEqual([7]);
 });
