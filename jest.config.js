@@ -1,10 +1,36 @@
 const preset = require('jest-expo/jest-preset');
 
+const SOURCE = '\\.[jt]sx?$';
 const ESM_PACKAGES = ['@maplibre', 'rettime', 'until-async', '@open-draft', 'three/examples'];
 const aliases = {
   '^@(core|data|state|features|ui|lib)/(.*)$': '<rootDir>/src/$1/$2',
   '^@test/(.*)$': '<rootDir>/test/$1',
 };
+
+function appOn(platform, displayName, tests) {
+  // The preset for one platform expects a Babel config, so it borrows the general one's options.
+  const [, options] = preset.transform[SOURCE];
+  const caller = { ...options.caller, platform };
+  // Metro handles `import()` itself, and Jest cannot.
+  const plugins = ['@babel/plugin-transform-dynamic-import'];
+  const babel = ['babel-jest', { ...options, caller, plugins }];
+  return {
+    displayName,
+    preset: `jest-expo/${platform}`,
+    testMatch: [`<rootDir>/${tests}`],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    moduleNameMapper: {
+      ...aliases,
+      '^msw/node$': '<rootDir>/node_modules/msw/lib/node/index.js',
+    },
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/setupApp.js'],
+    transform: { [SOURCE]: babel, '\\.mjs$': babel },
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(.pnpm|', `(.pnpm|${ESM_PACKAGES.join('|')}|`),
+    ),
+  };
+}
 
 module.exports = {
   testTimeout: 60000,
@@ -26,21 +52,7 @@ module.exports = {
         'node_modules/(?!(geokdbush|kdbush|tinyqueue|flatqueue|quick-lru)/)',
       ],
     },
-    {
-      displayName: 'app',
-      preset: 'jest-expo',
-      testMatch: ['<rootDir>/src/(data|state|features|ui|lib)/**/*.test.ts?(x)'],
-      resolver: 'react-native-worklets/jest/resolver.js',
-      moduleNameMapper: {
-        ...aliases,
-        '^msw/node$': '<rootDir>/node_modules/msw/lib/node/index.js',
-      },
-      setupFiles: ['react-native-gesture-handler/jestSetup'],
-      setupFilesAfterEnv: ['<rootDir>/test/setupApp.js'],
-      transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
-      transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
-        pattern.replace('(.pnpm|', `(.pnpm|${ESM_PACKAGES.join('|')}|`),
-      ),
-    },
+    appOn('ios', 'app', 'src/(data|state|features|ui|lib)/**/*.test.ts?(x)'),
+    appOn('android', 'android', 'src/features/shell/phoneApp.test.tsx'),
   ],
 };
