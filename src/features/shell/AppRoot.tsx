@@ -13,6 +13,9 @@ import { useIsMotionReduced } from '@ui/useIsMotionReduced';
 import { AppProviders } from './AppProviders';
 import { useToastExpiry } from './useToastExpiry';
 
+/** From iOS 26 a swipe anywhere goes back, which would take the drag from "Look around". */
+const PAGES = { headerShown: false, fullScreenGestureEnabled: false };
+
 export function AppRoot(): ReactElement {
   const [fontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const animation = useIsMotionReduced() ? 'none' : 'default';
@@ -25,9 +28,7 @@ export function AppRoot(): ReactElement {
   return (
     <>
       {isRestored && (
-        <AppProviders>
-          {isReady && <Stack screenOptions={{ headerShown: false, animation }} />}
-        </AppProviders>
+        <AppProviders>{isReady && <Stack screenOptions={{ ...PAGES, animation }} />}</AppProviders>
       )}
       <ViewpointLinks canNavigate={isReady} />
     </>
