@@ -18,6 +18,7 @@ export function Notice({ text, action, dismiss }: Props): ReactElement {
   return (
     <View
       role="status"
+      aria-live="polite"
       style={[
         styles.card,
         { backgroundColor: colors.elevation.level3, borderColor: colors.outlineVariant },
