@@ -1,4 +1,4 @@
-export type PlacesFault =
+type PlacesFault =
   'unset' | 'offline' | 'unreachable' | 'timeout' | 'refused' | 'malformed' | 'oversized';
 
 export class PlacesError extends Error {

@@ -16,7 +16,7 @@ export class NewerRecordError extends Error {}
  * Records of one sort, each under a key of its own: a damaged one takes no other with it, and two
  * browser tabs never write over each other's.
  */
-export interface Shelf<T> {
+interface Shelf<T> {
   readAll(): Promise<Map<string, Unwrapped<T>>>;
   write(name: string, data: T): Promise<void>;
   remove(name: string): Promise<void>;
