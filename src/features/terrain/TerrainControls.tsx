@@ -3,10 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View, useWindowDimensions, type TextStyle } from 'react-native';
 import { Text } from 'react-native-paper';
-import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { KeepOut, type KeepOutZones } from '@features/horizon/keepOut';
 import { KindChips } from '@features/shell/KindChips';
+import { TabSafeArea } from '@features/shell/TabSafeArea';
 import { bearingText } from '@lib/format';
 import { useFlightCamera } from '@state/flightCamera';
 import { ActionButton } from '@ui/ActionButton';
@@ -56,10 +56,7 @@ export function TerrainControls({ zones }: { zones: KeepOutZones }): ReactElemen
   } as const;
   const [isPadOpen, setPadOpen] = useState(isRoomy);
   return (
-    <SafeAreaView
-      edges={isWide ? ['right', 'bottom'] : ['left', 'right']}
-      style={[StyleSheet.absoluteFill, styles.layer]}
-    >
+    <TabSafeArea style={styles.layer}>
       {!isLow && (
         <View style={[styles.row, styles.top]}>
           <KeepOut zones={zones} style={styles.shrinks}>
@@ -78,7 +75,7 @@ export function TerrainControls({ zones }: { zones: KeepOutZones }): ReactElemen
         </KeepOut>
       </View>
       <View style={[styles.row, styles.bottom]}>
-        <KeepOut zones={zones} style={styles.altitude}>
+        <KeepOut zones={zones} style={[styles.altitude, isLow && styles.lowAltitude]}>
           <AltitudeCard hint={isRoomy && Platform.OS === 'web' ? t('terrain.hint') : undefined}>
             {isLow && <Heading variant="bodySmall" style={styles.lowHeading} />}
           </AltitudeCard>
@@ -101,7 +98,7 @@ export function TerrainControls({ zones }: { zones: KeepOutZones }): ReactElemen
       <KeepOut zones={zones} style={styles.chips}>
         {height / fontScale > CHIPS_HEIGHT && <KindChips />}
       </KeepOut>
-    </SafeAreaView>
+    </TabSafeArea>
   );
 }
 
@@ -135,6 +132,7 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     gap: 8,
   },
+  lowAltitude: { maxWidth: 500 },
   lowHeading: { color: OVERLAY.quietText },
   buttons: { gap: 8 },
   flat: { flexDirection: 'row' },
