@@ -22,7 +22,7 @@ export function tidyAgencyName(name: string): string {
     .replace(/ \([A-Z][a-z]\)/, '')
     .replace(/^(.+), Lake Dam$/, 'Lake $1 Dam')
     .replace(/(?<= )(And|Of|The)(?= )/g, (word) => word.toLowerCase())
-    .replace(/\bMc ?([a-z])/gi, (_, initial: string) => `Mc${initial.toUpperCase()}`);
+    .replace(/\b(?!MCAS\b)Mc ?([a-z])/gi, (_, initial: string) => `Mc${initial.toUpperCase()}`);
 }
 
 /** Equal for spellings of one name: "St. Mary's Peak" and "Saint Marys Peak". */

@@ -1,4 +1,4 @@
-import { readableAirportName } from './airportName';
+import { currentAirportName, readableAirportName } from './airportName';
 
 it.each([
   ['MC MINNVILLE MUNI', 'McMinnville Municipal Airport'],
@@ -16,4 +16,18 @@ it.each([
   ['SPRINGFIELD MUNI', 'Springfield Municipal Airport'],
 ])('reads %s as %s', (faaName, readable) => {
   expect(readableAirportName(faaName, 'Airport')).toBe(readable);
+});
+
+it.each([
+  ['Hollywood Burbank Airport', 'Bob Hope Airport'],
+  ['Salina Regional Airport', 'Salina Municipal Airport'],
+])('%s replaces the outdated %s', (faaName, listedName) => {
+  expect(currentAirportName(faaName, listedName)).toBe(faaName);
+});
+
+it.each([
+  ['General Edward Lawrence Logan International Airport', 'Logan International Airport'],
+  ['Laguardia Airport', 'La Guardia Airport'],
+])('%s stays %s', (faaName, listedName) => {
+  expect(currentAirportName(faaName, listedName)).toBe(listedName);
 });

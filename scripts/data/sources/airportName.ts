@@ -1,4 +1,4 @@
-import { tidyAgencyName } from '../names';
+import { nameKey, tidyAgencyName } from '../names';
 
 const SPELLED_OUT: Readonly<Record<string, string>> = {
   AAF: 'Army Airfield',
@@ -41,7 +41,7 @@ const SPELLED_OUT: Readonly<Record<string, string>> = {
 };
 const SMALL_WORDS = /^(AT|ON|IN)$/;
 /** Initials and numerals: no vowel (but not Jr or Dr), or a known run of letters. */
-const CAPITALS = /^(?![JSD]R$|LT$|MC$|SGT$)[^AEIOUY]+$|^(II|III|IV|US|USA|USFS|STOL)$/;
+const CAPITALS = /^(?![JSD]R$|LT$|MC$|SGT$)[^AEIOUY]+$|^(II|III|IV|OKC|US|USA|USFS|STOL)$/;
 const SAYS_WHAT_IT_IS =
   /\b(air ?(port|park|field|strip|base)|\w+(port|drome)$|field|strip|base|station|facility|landing|skypark|site)\b/i;
 
@@ -67,4 +67,22 @@ export function readableAirportName(faaName: string, suffix: string): string {
   // A place such as Newport is not yet called a port.
   const complete = SAYS_WHAT_IT_IS.test(name) && !/^\w+$/.test(main!);
   return complete ? name : `${main} ${suffix}${note}`;
+}
+
+const STATUS = /\b(Regional|International)\b/g;
+const GENERAL_WORDS = /\b(Air\w*|Field|County|Municipal|Regional|International)\b/g;
+
+/**
+ * OurAirports' names are the ones that people use, but some are years old. The FAA's wins where it
+ * has no word in common with that one, or gives the airport a status that the other lacks.
+ */
+export function currentAirportName(faaName: string, listedName: string): string {
+  const words = faaName
+    .replace(GENERAL_WORDS, '')
+    .split(/[\s/-]/)
+    .map(nameKey);
+  const listedKey = nameKey(listedName);
+  const isSame = words.some((word) => word.length > 2 && listedKey.includes(word));
+  const hasStatus = faaName.match(STATUS)?.some((status) => listedName.includes(status)) ?? true;
+  return isSame && hasStatus ? listedName : faaName;
 }

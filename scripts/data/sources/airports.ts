@@ -2,9 +2,9 @@ import { greatCircleM } from '@core/geo/sphere';
 import { M_PER_FOOT } from '@core/geo/units';
 import { STATE_NAMES } from '@core/models/states';
 
-import { tidyName } from '../names';
+import { tidyAgencyName } from '../names';
 import type { Place } from '../place';
-import { readableAirportName } from './airportName';
+import { currentAirportName, readableAirportName } from './airportName';
 import { readPackageFile } from './packageFile';
 
 interface FaaFacility {
@@ -42,12 +42,11 @@ function toPlace(facility: FaaFacility, listed: OurAirport | undefined): Place {
   const isAirBase = facility.ownershipType === 'PUBLIC' && runwayM > AIR_BASE_RUNWAY_M;
   const unlistedClass = facility.useType === 'PUBLIC' || isAirBase ? 1 : 0;
   const listedClass = listed?.type === 'large_airport' ? 3 : 2;
+  const faaName = readableAirportName(facility.name, onWater ? 'Seaplane Base' : 'Airport');
+  const listedName = listed && tidyAgencyName(listed.name.replace(/ \/ .*/, ''));
   return {
     id: `faa:${facility.faaId}`,
-    name: tidyName(
-      listed?.name.replace(/ \/ .*/, '') ??
-        readableAirportName(facility.name, onWater ? 'Seaplane Base' : 'Airport'),
-    ),
+    name: listedName ? currentAirportName(faaName, listedName) : faaName,
     kind: 'airport',
     lat: facility.lat,
     lon: facility.lon,
