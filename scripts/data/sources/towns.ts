@@ -19,7 +19,7 @@ const NO_ELEVATION = '-9999';
 
 /** The census's names for a town ("Dededo Village", "Lexington-Fayette"), then GeoNames' own. */
 function aliasesOf(row: string[]): string[] {
-  const plain = row[NAME]!.replace(/-.*| (Village|Township|Center)$/g, '');
+  const plain = row[NAME]!.replace(/-.*| (Village|Township|Center|National Park)$/g, '');
   return [plain, ...row[ALIASES]!.split(',').filter((alias) => /^[ -~]+$/.test(alias))];
 }
 
