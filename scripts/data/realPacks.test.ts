@@ -87,6 +87,16 @@ function itRanksAsALocalWould(built) {
     );
   });
 
+  it.each([
+    [/^Denver$/, 'City Park', [39.7475, -104.945]],
+    [/^Chicago$/, 'the Loop', [41.8781, -87.6298]],
+    [/^New York( City)?$/, 'Hoboken', [40.7365, -74.0275]],
+    [/^Lake Michigan$/, "Chicago's shore", [41.8826, -87.6135]],
+    [/^Logan International Airport$/, 'Castle Island', [42.338, -71.011]],
+  ])('has %s in sight from the ground in %s', async (name, _, at) => {
+    expect((await built.visibleFrom(at)).map(nameOf)).toContainEqual(expect.stringMatching(name));
+  });
+
   it('leads with the main towns from the air', async () => {
     const best = (await built.visibleFrom([38.5, -98, 10_000])).slice(0, 10);
     expect(best.slice(0, 3).map(nameOf).sort()).toEqual(['Hutchinson', 'Salina', 'Wichita']);
