@@ -32,11 +32,11 @@ test('long work is cut at the first pause past each slice', async () => {
 test.each([
   ['bare pauses', () => undefined],
   ['waits for values that are already there', () => Promise.resolve()],
-])('timers get a turn during work with %s', async (_, pause) => {
+])('other tasks get a turn during work with %s', async (_, pause) => {
   const log = [];
-  setTimeout(() => log.push('timer'));
+  setImmediate(() => log.push('other'));
   await runJob(work(10, log, pause), { sliceMs: 8 });
-  expect(log.indexOf('timer')).toBe(3);
+  expect(log.indexOf('other')).toBe(3);
 });
 
 test('waitFor gives the value, or throws inside the job', async () => {

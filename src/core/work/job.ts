@@ -1,3 +1,5 @@
+import { unstable_LowPriority, unstable_scheduleCallback } from 'scheduler';
+
 /**
  * Long work that can pause. A bare `yield` offers a pause, and should come at least every few
  * milliseconds on Hermes. Keep hot loops in plain functions: a generator's locals are slow there.
@@ -20,6 +22,11 @@ export interface JobOptions {
 
 const SLICE_MS = 8;
 
+/** A timer would idle for 4 ms in a browser, and on a phone until the next frame. */
+function giveWay(): Promise<void> {
+  return new Promise((resume) => unstable_scheduleCallback(unstable_LowPriority, () => resume()));
+}
+
 export function runJob<T>(job: Job<T>, options?: Omit<JobOptions, 'isDropped'>): Promise<T>;
 export function runJob<T>(job: Job<T>, options: JobOptions): Promise<T | undefined>;
 export async function runJob<T>(job: Job<T>, options: JobOptions = {}): Promise<T | undefined> {
@@ -40,7 +47,7 @@ export async function runJob<T>(job: Job<T>, options: JobOptions = {}): Promise<
     );
     // A promise that is already settled gives the screen no turn, so waiting does not end a slice.
     const isSliceOver = spentMs >= sliceMs;
-    if (isSliceOver) await new Promise((resume) => setTimeout(resume));
+    if (isSliceOver) await giveWay();
     if (isDropped?.()) {
       job.return(undefined as T);
       return undefined;
