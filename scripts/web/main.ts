@@ -1,13 +1,13 @@
 import { ensurePack } from '../data/ensurePack';
 import { exportSite } from './exportSite';
-import { serveSite } from './serveSite';
+import { serveSite, type ServedSite } from './serveSite';
 import { TEST_SITE } from './testSite';
 
 const SITE_FOLDER = 'dist';
 // Saved places belong to the address, so the port stays the same from one run to the next.
 const USUAL_PORT = 8081;
 
-async function serveOnUsualPort(): Promise<string> {
+async function serveOnUsualPort(): Promise<ServedSite> {
   if (process.env.PORT) return serveSite(SITE_FOLDER, Number(process.env.PORT));
   return serveSite(SITE_FOLDER, USUAL_PORT).catch((error: NodeJS.ErrnoException) => {
     if (error.code !== 'EADDRINUSE') throw error;
@@ -21,7 +21,8 @@ const COMMANDS: Record<string, () => Promise<unknown>> = {
   build: () => exportSite(SITE_FOLDER),
   start: async () => {
     await exportSite(SITE_FOLDER);
-    console.log(`\nOpen ${await serveOnUsualPort()} in a browser. Ctrl+C stops the server.`);
+    const { url } = await serveOnUsualPort();
+    console.log(`\nOpen ${url} in a browser. Ctrl+C stops the server.`);
   },
   'build-test': () =>
     exportSite(TEST_SITE.folder, {
