@@ -4,8 +4,6 @@ import { join } from 'node:path';
 
 import { generateSW } from 'workbox-build';
 
-import { preloadFirstFiles } from './preload';
-
 /** The worker stores one build whole or not at all, and takes over only when told or unused. */
 export async function writeServiceWorker(folder: string): Promise<void> {
   const integrityOf = (url: string): string =>
@@ -51,7 +49,6 @@ function writeRoutePages(folder: string): void {
 
 /** Makes an exported site usable offline, and fit for any static host. */
 export async function finishOfflineEdition(folder: string): Promise<void> {
-  preloadFirstFiles(folder);
   writeRoutePages(folder);
   await writeServiceWorker(folder);
 }
