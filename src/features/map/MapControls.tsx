@@ -9,7 +9,6 @@ import { tilesFill } from '@core/map/tiles';
 import type { LatLon } from '@core/models/position';
 import { KeepOut, type KeepOutZones } from '@features/horizon/keepOut';
 import { KindChips } from '@features/shell/KindChips';
-import { TabSafeArea } from '@features/shell/TabSafeArea';
 import { useViewpoint } from '@state/viewpoint';
 import { NoticeStack } from '@ui/NoticeStack';
 import { RoundButton } from '@ui/RoundButton';
@@ -38,7 +37,7 @@ export function MapControls({ view, areas, zones, goTo, notices }: Props): React
   const { centre, zoom, heightPx } = view;
   const readyAreas = areas.filter((area) => area.state === 'ready');
   return (
-    <TabSafeArea style={styles.layer}>
+    <View style={styles.layer}>
       <KeepOut zones={zones} style={[styles.top, isCramped && styles.hugging]}>
         <View style={styles.search}>
           <Button icon="magnify" label={t('map.search')} onPress={() => router.push('/search')} />
@@ -82,12 +81,12 @@ export function MapControls({ view, areas, zones, goTo, notices }: Props): React
         {/* Wherever the map is: a drag can bring tiles in before it reports its window. */}
         {areas.length > 0 && <TileCredits />}
       </KeepOut>
-    </TabSafeArea>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  layer: { zIndex: 1, pointerEvents: 'box-none' },
+  layer: { position: 'absolute', inset: 0, zIndex: 1, pointerEvents: 'box-none' },
   hugging: { alignSelf: 'flex-start' },
   search: { flexGrow: 1, flexShrink: 1 },
   top: {

@@ -12,7 +12,6 @@ import { useListed } from '@features/nearby/useListed';
 import { KindChips } from '@features/shell/KindChips';
 import { SceneNotices } from '@features/shell/SceneNotices';
 import { TabFrame } from '@features/shell/TabFrame';
-import { TabSafeArea } from '@features/shell/TabSafeArea';
 import { useIsShown } from '@features/shell/useIsShown';
 import { numberText } from '@lib/format';
 import { useSettings } from '@state/settings';
@@ -25,11 +24,7 @@ import { OrientationChoice, useIsHeadingUp } from './OrientationChoice';
 import { RIM_PX, RadarDisc } from './RadarDisc';
 
 export function RadarScreen(): ReactElement {
-  return (
-    <TabFrame>
-      <TabSafeArea>{useIsShown() && <Radar />}</TabSafeArea>
-    </TabFrame>
-  );
+  return <TabFrame>{useIsShown() && <Radar />}</TabFrame>;
 }
 
 function Radar(): ReactElement {

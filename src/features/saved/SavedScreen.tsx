@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { TabFrame } from '@features/shell/TabFrame';
-import { TabSafeArea } from '@features/shell/TabSafeArea';
 import { restoreSaved, useSaved } from '@state/saved';
 import { ActionButton } from '@ui/ActionButton';
 import { BlankState } from '@ui/BlankState';
@@ -56,19 +55,17 @@ export function SavedScreen(): ReactElement {
   const [task, setTask] = useState<EntryTask | null>(null);
   return (
     <TabFrame>
-      <TabSafeArea>
-        <FlatList
-          testID="saved-list"
-          data={entries}
-          renderItem={({ item }) => <EntryCard entry={item} onTask={setTask} />}
-          // Each card has a gesture of its own, so few are kept beyond the screen.
-          windowSize={5}
-          maxToRenderPerBatch={3}
-          ListHeaderComponent={UnreadNotices}
-          ListEmptyComponent={NoEntries}
-          contentContainerStyle={styles.list}
-        />
-      </TabSafeArea>
+      <FlatList
+        testID="saved-list"
+        data={entries}
+        renderItem={({ item }) => <EntryCard entry={item} onTask={setTask} />}
+        // Each card has a gesture of its own, so few are kept beyond the screen.
+        windowSize={5}
+        maxToRenderPerBatch={3}
+        ListHeaderComponent={UnreadNotices}
+        ListEmptyComponent={NoEntries}
+        contentContainerStyle={styles.list}
+      />
       {task && <EntryDialog {...task} onClose={() => setTask(null)} />}
     </TabFrame>
   );

@@ -14,7 +14,8 @@ const LEFT = Platform.OS === 'web' && ({ visibility: 'hidden' } as ViewStyle);
 /** A tab's content under the viewpoint bar, with the sheets over it. */
 export function TabFrame({ children }: { children: ReactNode }): ReactElement {
   const isFocused = useIsFocused();
-  // The tab bar takes the left inset as a rail, and the bottom one as a bar.
+  // The tab bar takes the left inset as a rail, and the bottom one as a bar. A SafeAreaView among
+  // the children would add the window's insets a second time.
   const edges: Edge[] = useIsWide() ? ['right', 'bottom'] : ['left', 'right'];
   return (
     <View style={[styles.fill, !isFocused && LEFT]}>

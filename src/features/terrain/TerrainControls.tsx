@@ -6,7 +6,6 @@ import { Text } from 'react-native-paper';
 
 import { KeepOut, type KeepOutZones } from '@features/horizon/keepOut';
 import { KindChips } from '@features/shell/KindChips';
-import { TabSafeArea } from '@features/shell/TabSafeArea';
 import { bearingText } from '@lib/format';
 import { useFlightCamera } from '@state/flightCamera';
 import { ActionButton } from '@ui/ActionButton';
@@ -56,7 +55,7 @@ export function TerrainControls({ zones }: { zones: KeepOutZones }): ReactElemen
   } as const;
   const [isPadOpen, setPadOpen] = useState(isRoomy);
   return (
-    <TabSafeArea style={styles.layer}>
+    <View style={styles.layer}>
       {!isLow && (
         <View style={[styles.row, styles.top]}>
           <KeepOut zones={zones} style={styles.shrinks}>
@@ -98,12 +97,12 @@ export function TerrainControls({ zones }: { zones: KeepOutZones }): ReactElemen
       <KeepOut zones={zones} style={styles.chips}>
         {height / fontScale > CHIPS_HEIGHT && <KindChips />}
       </KeepOut>
-    </TabSafeArea>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  layer: { zIndex: 1, pointerEvents: 'box-none' },
+  layer: { position: 'absolute', inset: 0, zIndex: 1, pointerEvents: 'box-none' },
   row: { flexDirection: 'row', gap: 8, paddingHorizontal: GUTTER, pointerEvents: 'box-none' },
   top: { paddingTop: GUTTER, alignItems: 'center', justifyContent: 'space-between' },
   shrinks: { flexShrink: 1 },
