@@ -5,6 +5,7 @@ import { Text, useTheme } from 'react-native-paper';
 import { ActionButton } from './ActionButton';
 import { BarButton } from './BarButton';
 import { GUTTER } from './theme';
+import { useAnnouncement } from './useAnnouncement';
 
 interface Props {
   text: string;
@@ -15,6 +16,7 @@ interface Props {
 /** A standing message that doesn't block the screen. */
 export function Notice({ text, action, dismiss }: Props): ReactElement {
   const { colors } = useTheme();
+  useAnnouncement(text);
   return (
     <View
       role="status"

@@ -24,7 +24,8 @@ export function LandmarkMap(): ReactElement {
   const { t } = useTranslation();
   const { dark: isDark } = useTheme();
   const { view, target, goTo, onSettle, onLayout } = useMapWindow();
-  const shownView = useIsShown() ? view : null;
+  const isShown = useIsShown();
+  const shownView = isShown ? view : null;
   const areas = useDrawnAreas();
   const { landmarks, failure, retry } = useCandidates(shownView);
 
@@ -48,7 +49,7 @@ export function LandmarkMap(): ReactElement {
     );
   }
 
-  const notices = (
+  const notices = isShown && (
     <>
       <SceneNotices />
       {failure && <DataFailure reason={failure} onRetry={retry} />}

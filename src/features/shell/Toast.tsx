@@ -1,16 +1,14 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
 import { showToast, useToast } from '@state/toast';
+import { useAnnouncement } from '@ui/useAnnouncement';
 
 /** Lets taps through to the controls under it. `isAtTop` keeps it off a sheet's buttons. */
 export function Toast({ isAtTop }: { isAtTop: boolean }): ReactElement {
   const text = useToast((toast) => toast.text);
-  useEffect(() => {
-    // iOS has no live regions.
-    if (text !== null && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
-  }, [text]);
+  useAnnouncement(text);
   return (
     // Always there, since a live region that arrives with its text is often not read out.
     <View aria-live="polite" style={[styles.layer, isAtTop && styles.atTop]}>

@@ -1,5 +1,5 @@
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
 import { modelFieldAt } from '@core/geo/magneticField';
@@ -103,6 +103,10 @@ test('a first launch with the camera refused shows labels, and the picture once 
   await launch();
   expect([phone.camera.prompts, phone.location.prompts]).toEqual([1, 1]);
   expect(screen.getByText('The camera is off.')).toBeTruthy();
+  // Android reads the notice's live region by itself.
+  const spoken = AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls;
+  const times = spoken.filter(([text]) => text === 'The camera is off.').length;
+  expect(times).toBe(Platform.OS === 'ios' ? 1 : 0);
   const { display, transform } = anchorStyle(WEST);
   expect(display).toBe('flex');
   expect(transform[0].translateX).toBeCloseTo(size.width / 2, 0);
