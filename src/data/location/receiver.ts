@@ -4,6 +4,7 @@ import {
   requestForegroundPermissionsAsync,
   watchPositionAsync,
   type LocationObject,
+  type LocationPermissionResponse,
   type LocationSubscription,
 } from 'expo-location';
 import { Platform } from 'react-native';
@@ -14,9 +15,17 @@ const OLDEST_FIX_MS = 30_000;
 /** Phones report even at rest, so this much silence is a lost signal. */
 const LIFE_AT_REST_S = 120;
 
+let hasAsked = false;
+
+/** Android reports a lapsed "Only this time" as it does a first refusal, so each gets one prompt a launch. */
+function isUnsettled({ status, canAskAgain }: LocationPermissionResponse): boolean {
+  return status === 'undetermined' || (status === 'denied' && canAskAgain && !hasAsked);
+}
+
 /** Never prompts. */
 export async function isLocationDenied(): Promise<boolean> {
-  return (await getForegroundPermissionsAsync()).status === 'denied';
+  const permission = await getForegroundPermissionsAsync();
+  return permission.status === 'denied' && !isUnsettled(permission);
 }
 
 /** Phones change permissions in Settings, and the return to the app is the signal. */
@@ -44,12 +53,13 @@ export function watchLocation(listener: LocationListener, mayAskAgain: boolean):
   }
 
   async function start(): Promise<void> {
-    let { status } = await getForegroundPermissionsAsync();
-    if (status === 'undetermined' || (status === 'denied' && mayAskAgain)) {
-      ({ status } = await requestForegroundPermissionsAsync());
+    let permission = await getForegroundPermissionsAsync();
+    if (isUnsettled(permission) || (permission.status === 'denied' && mayAskAgain)) {
+      hasAsked = true;
+      permission = await requestForegroundPermissionsAsync();
     }
     if (isStopped) return;
-    if (status !== 'granted') return listener.onLoss('denied');
+    if (permission.status !== 'granted') return listener.onLoss('denied');
     subscription = await watchPositionAsync(
       // The settings dialog asks for network location, which GPS doesn't need.
       {
