@@ -18,7 +18,7 @@ const GEOGRAPHIC_MODEL = 2;
 const PIXEL_IS_POINT = 2;
 const MIN_HEIGHT_M = -500;
 const MAX_HEIGHT_M = 9_000;
-export const NO_DATA = -32_768;
+const NO_DATA = -32_768;
 
 export async function readRaster(path: string): Promise<Raster> {
   try {

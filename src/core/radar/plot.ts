@@ -3,7 +3,7 @@ import { LANDMARK_KINDS } from '@core/models/landmark';
 import type { Sighting } from '@core/models/sighting';
 
 export const RING_COUNT = 4;
-export const MAX_DOTS = 120;
+const MAX_DOTS = 120;
 /** Dots may touch, but none covers another's icon. */
 export const DOT_SPACING_PX = 16;
 /** Half of a touch target, and as much again for a thumb's aim. */

@@ -7,7 +7,7 @@ export function lengthOf(text: string): number {
 }
 
 /** Trimmed, on one line, and in one Unicode spelling, so that names that look alike are equal. */
-export function tidyName(text: string): string {
+function tidyName(text: string): string {
   return text
     .normalize('NFC')
     .replace(/[\s\u200b]+/g, ' ')
