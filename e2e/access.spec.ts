@@ -10,7 +10,7 @@ import {
   test as base,
 } from './support';
 import { layoutFaults, setTextScale, themeFaults } from './support/audit';
-import { button, dialog, field, typeViewpoint } from './support/controls';
+import { button, dialog, field, radio, typeViewpoint } from './support/controls';
 import { downloadArea, mapLabels, standInTiles } from './support/map';
 import { FORMAT_1, campRecords, seedStorage } from './support/storage';
 import { terrainLabels } from './support/terrain';
@@ -75,8 +75,15 @@ test('Map and its areas', async ({ page, context, audit }) => {
   await button(page, 'New area').click();
   await button(page, 'Download').click();
   await audit('new area');
+  await radio(dialog(page, 'New area'), '200 km').click();
+  while (await button(page, 'Download').isEnabled()) {
+    await button(page, 'Closest zoom: higher').click();
+  }
+  await audit('area over the limit');
   await button(page, 'Cancel').click();
   await expect(await downloadArea(page, 'Front Range')).toContainText('Ready');
+  await button(page, 'Delete Front Range').click();
+  await audit('delete area');
   // Elsewhere, or the next areas would copy the first one's tiles.
   await page.goto(linkTo('settings', SEATTLE));
   tiles.answer = (route) => route.fulfill({ status: 429 });
@@ -89,7 +96,7 @@ test('Map and its areas', async ({ page, context, audit }) => {
   await audit('map');
 });
 
-test('Search', async ({ page, audit }) => {
+test('Search', async ({ page, context, audit }) => {
   const places = {
     type: 'FeatureCollection',
     features: [
@@ -108,6 +115,11 @@ test('Search', async ({ page, audit }) => {
   await button(page, 'Search addresses online').click();
   await shows(page, '200 East Colfax');
   await audit('results');
+  await context.setOffline(true);
+  await query(page).fill('denver c');
+  await shows(page, 'No connection');
+  await audit('no connection');
+  await context.setOffline(false);
   await page.route(`${TEST_SITE.placesUrl}*`, (route) => route.fulfill({ status: 500 }));
   await query(page).fill('qqqq');
   await button(page, 'Search addresses online').click();
@@ -136,6 +148,20 @@ test('Saved and its dialogs', async ({ page, audit }) => {
   await button(page, 'Actions for Pikes Peak').click();
   await button(page, 'Edit').click();
   await audit('note');
+});
+
+test('unreadable storage', async ({ page, audit }) => {
+  await seedStorage(page, Object.fromEntries(SAVED));
+  await page.addInitScript(() => {
+    const { getItem } = Storage.prototype;
+    Storage.prototype.getItem = function (key) {
+      if (key.includes('/saved/')) throw new Error('Storage is unavailable');
+      return getItem.call(this, key);
+    };
+  });
+  await page.goto('/saved');
+  await shows(page, 'Saved places could not be read');
+  await audit('saved without storage');
 });
 
 test('an empty Saved tab and the viewpoint sheet', async ({ page, audit, gps }) => {
