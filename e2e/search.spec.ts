@@ -30,6 +30,14 @@ test('Acceptance check 2: distance and bearing of a searched peak', async ({ pag
   await expect(sheet).toContainText('183°');
 });
 
+test('the sheet does not blame terrain for a peak that is far over the horizon', async ({
+  page,
+}) => {
+  await field(page).fill('mount rainier');
+  await hits(page).first().click();
+  await expect(page.getByRole('dialog')).toContainText('Washington · out of sight');
+});
+
 test('Acceptance check 10: offline, only local results', async ({ page, context }) => {
   // The service worker is blocked here, so the letter's file must have loaded first.
   await field(page).fill('de');

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { greatCircleM, trueBearingDeg } from '@core/geo/sphere';
+import { MAX_RADIUS_M } from '@core/landmarks/sighting';
 import type { Landmark } from '@core/models/landmark';
 import { STATE_NAMES } from '@core/models/states';
 import { leaveSearchFor } from '@features/search/leaveSearch';
@@ -37,7 +38,9 @@ export function LandmarkSheet({ landmark }: { landmark: Landmark }): ReactElemen
   const distanceM = greatCircleM(viewpoint, landmark);
   const bearingDeg = trueBearingDeg(viewpoint, landmark);
   const isHere = distanceM < HERE_WITHIN_M;
-  const sight = sighting && t(sighting.visible ? 'landmark.inView' : 'landmark.hidden');
+  // So far off, it is mostly the Earth's curve that is in the way.
+  const unseen = distanceM > MAX_RADIUS_M ? 'landmark.tooFar' : 'landmark.hidden';
+  const sight = sighting && t(sighting.visible ? 'landmark.inView' : unseen);
   const subtitle = [
     t(`kinds.${kind}.name`),
     STATE_NAMES[state],

@@ -7,6 +7,7 @@ export const landmark = {
   about: '≈{{height}}',
   inView: 'in view',
   hidden: 'behind terrain',
+  tooFar: 'out of sight',
   height: '{{height}} tall',
   here: 'You are here',
   setViewpoint: 'Set as viewpoint',
