@@ -232,3 +232,23 @@ test.describe('in the United States', () => {
     }
   });
 });
+
+test('a phone on its side keeps each tab clear of the notch, once', async ({ page, devtools }) => {
+  const [width, notchPx] = [844, 50];
+  await page.setViewportSize({ width, height: 390 });
+  await devtools.send('Emulation.setSafeAreaInsetsOverride', {
+    insets: { left: notchPx, right: notchPx },
+  });
+  for (const [screen, content] of [
+    ['map', button(page, 'Set viewpoint at map center')],
+    ['saved', page.getByTestId('saved-list')],
+  ]) {
+    await page.goto(linkTo(screen, DENVER));
+    await expect(async () => {
+      const box = await content.boundingBox();
+      const gapPx = width - box.x - box.width;
+      expect(gapPx, screen).toBeGreaterThanOrEqual(notchPx);
+      expect(gapPx, screen).toBeLessThan(2 * notchPx);
+    }).toPass({ timeout: 20_000 });
+  }
+});
