@@ -162,6 +162,17 @@ describeShared('the full pack', () => {
     expect(found.map(({ id }) => id)).toEqual(['gnis:658441']);
   });
 
+  it.each([
+    ['HI', /^Makakilo/, 'Makakilo City'],
+    ['NY', /^Carmel( Hamlet)?$/, 'Carmel'],
+    ['NJ', /Far Hills$/, 'Far Hills'],
+    ['FL', /^(Greater )?Northdale$/, 'Northdale'],
+    ['TX', /^Cameron Park/, 'Cameron Park'],
+  ])('lists once a town in %s that the census calls %s', (state, pattern, name) => {
+    const towns = built.landmarks.filter((one) => one.kind === 'city' && one.state === state);
+    expect(towns.map((town) => town.name).filter((one) => pattern.test(one))).toEqual([name]);
+  });
+
   it('is at most 35 MB', () => {
     const sizes = readdirSync(built.folder).map((name) => statSync(join(built.folder, name)).size);
     expect(sizes.reduce((sum, size) => sum + size)).toBeLessThanOrEqual(35e6);

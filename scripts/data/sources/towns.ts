@@ -16,11 +16,17 @@ const DISTRICT_POPULATION = 5_000;
 /** Two towns this large never have the same count by chance: it was copied from elsewhere. */
 const COPIED_ABOVE = 100_000;
 const NO_ELEVATION = '-9999';
+/** The kind of place, or the office that stood for it, which is no part of a town's name. */
+const DESIGNATION = /^(City|Borough) of | (Colonia|Hamlet|Town Offices|Police Dept)$/;
 
 /** The census's names for a town ("Dededo Village", "Lexington-Fayette"), then GeoNames' own. */
 function aliasesOf(row: string[]): string[] {
-  const plain = row[NAME]!.replace(/-.*| (Village|Township|Center|National Park)$/g, '');
-  return [plain, ...row[ALIASES]!.split(',').filter((alias) => /^[ -~]+$/.test(alias))];
+  const plain = row[NAME]!.replace(
+    /^Greater |-.*| (Village|Township|(Town )?Center|National Park)$/g,
+    '',
+  );
+  const others = row[ALIASES]!.split(',').filter((alias) => /^[ -~]+$/.test(alias));
+  return [plain, `${plain} City`, ...others];
 }
 
 /** GeoNames' towns of 500 people or more, largest first. */
@@ -42,7 +48,7 @@ export function readTowns(): Place[] {
     const elevation = row[ELEVATION] || row[GRID_ELEVATION];
     towns.push({
       id: `geonames:${row[ID]}`,
-      name: tidyName(row[NAME]!).replace(/^City of /, ''),
+      name: tidyName(row[NAME]!).replace(DESIGNATION, ''),
       kind: 'city',
       lat: Number(row[LAT]),
       lon: Number(row[LON]),
