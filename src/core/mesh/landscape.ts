@@ -10,6 +10,8 @@ import { meshTerrain, reachDeg, type TerrainMesh } from './terrainMesh';
 /** The mesh runs on past the radius, to fade into haze there and to last until the next is ready. */
 export const MESH_REACH = 1.15;
 const SUMMITS_PINNED = 1000;
+/** Close by, minor summits get labels too, which would float above a mesh that missed them. */
+const NEAR = { withinM: 15_000, summitsPinned: 100 };
 
 /** What the Terrain tab flies over. */
 export interface Landscape {
@@ -19,13 +21,21 @@ export interface Landscape {
   mesh: TerrainMesh;
 }
 
+function greatestPeaks(pack: Pack, centre: LatLon, radiusM: number, count: number): Job<LatLon[]> {
+  const { lat, lon } = centre;
+  const reach = reachDeg(centre, radiusM);
+  const box = [lon - reach.lon, lat - reach.lat, lon + reach.lon, lat + reach.lat] as const;
+  return landmarksInBox(pack, box, ['peak'], count);
+}
+
 export function* loadLandscape(pack: Pack, { lat, lon }: LatLon, radiusM: number): Job<Landscape> {
   const centre = { lat, lon };
   const meshRadiusM = radiusM * MESH_REACH;
-  const reach = reachDeg(centre, radiusM);
-  const box = [lon - reach.lon, lat - reach.lat, lon + reach.lon, lat + reach.lat] as const;
   const relief = yield* loadRelief(pack, centre, meshRadiusM);
-  const peaks = yield* landmarksInBox(pack, box, ['peak'], SUMMITS_PINNED);
+  const peaks = [
+    ...(yield* greatestPeaks(pack, centre, radiusM, SUMMITS_PINNED)),
+    ...(yield* greatestPeaks(pack, centre, Math.min(radiusM, NEAR.withinM), NEAR.summitsPinned)),
+  ];
   return { radiusM, relief, mesh: yield* meshTerrain(relief, centre, meshRadiusM, peaks) };
 }
 

@@ -90,6 +90,28 @@ test('a far summit that falls between the lines keeps its place and height', asy
   expect(meshCeilingM(mesh, { lat: 0, lon: 0 })).toBe(-Infinity);
 });
 
+test.each([0, 90, 180, 270, 45])(
+  'a cone at bearing %d° is drawn as no needle',
+  async (bearingDeg) => {
+    for (const distanceM of [5100, 5300, 5500, 20_400]) {
+      const summit = travel(DENVER, bearingDeg, distanceM);
+      const cone = {
+        heightAtM: (lat, lon) => Math.max(0, 3000 - greatCircleM(summit, { lat, lon })),
+      };
+      const mesh = await meshOf(DENVER, 230_000, cone, [summit]);
+      expect(drawnHeightM(mesh, onPlane(DENVER, summit))).toBeCloseTo(3000, 0);
+      // Seen 60 m to each side of the top, flat faces may fall further than the cone, but not twice.
+      for (const sideDeg of [-90, 90]) {
+        const aside = travel(summit, bearingDeg + sideDeg, 60);
+        const heightsM = [-60, -30, 0, 30, 60].map((depthM) =>
+          drawnHeightM(mesh, onPlane(DENVER, travel(aside, bearingDeg, depthM))),
+        );
+        expect(Math.max(...heightsM)).toBeGreaterThan(3000 - 2 * 60);
+      }
+    }
+  },
+);
+
 test('slopes are the rise for a metre east and north', async () => {
   const ramp = {
     heightAtM(lat, lon) {

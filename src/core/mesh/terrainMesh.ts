@@ -4,8 +4,9 @@ import type { LatLon } from '@core/models/position';
 import type { Relief } from '@core/terrain/relief';
 import type { Job } from '@core/work/job';
 
-import { gapAt, gapsFarToNear, gridLinesDeg, nearestLine } from './gridLines';
+import { gapAt, gapsFarToNear, gridLinesDeg } from './gridLines';
 import { slopesOf } from './slopes';
+import { pullsOf } from './summitPulls';
 
 /** A grid of vertices, row by row from the south-west. The Earth's curve is left to the camera. */
 export interface TerrainMesh {
@@ -66,17 +67,16 @@ function rowFiller(grid: Grid, heights: Heights): (row: number) => void {
   };
 }
 
-/** Far lines are too sparse to meet every summit, so each summit draws a vertex to itself. */
-function pinSummit(grid: Grid, heights: Heights, summit: LatLon, pinned: Set<number>): void {
-  const row = nearestLine(grid.lats, summit.lat);
-  const column = nearestLine(grid.lons, gridLon(grid, summit.lon));
-  const at = (row * grid.lons.length + column) * 3;
-  if (row < 0 || column < 0 || pinned.has(at)) return;
-  pinned.add(at);
-  grid.positionsM.set(
-    [...onPlane(grid.centre, summit), heights.heightAtM(summit.lat, summit.lon)],
-    at,
-  );
+/** `shares` holds the strongest pull on each vertex so far. Of two equal ones, the first stays. */
+function pinSummit(grid: Grid, heights: Heights, summit: LatLon, shares: Float32Array): void {
+  const { centre, lats, lons, positionsM } = grid;
+  for (const pull of pullsOf({ lat: summit.lat, lon: gridLon(grid, summit.lon) }, lats, lons)) {
+    const vertex = pull.row * lons.length + pull.column;
+    if (pull.share <= shares[vertex]!) continue;
+    shares[vertex] = pull.share;
+    const heightM = heights.heightAtM(pull.lat, wrap180(pull.lon));
+    positionsM.set([...onPlane(centre, pull), heightM], vertex * 3);
+  }
 }
 
 /** Adds the quads of one row that touch the radius, and returns the new count of indices. */
@@ -132,9 +132,9 @@ export function* meshTerrain(
     yield;
   }
   const slopes = yield* slopesOf(lats, lons, positionsM);
-  const pinned = new Set<number>();
+  const shares = new Float32Array(lats.length * lons.length);
   for (const summit of summits) {
-    pinSummit(grid, heights, summit, pinned);
+    pinSummit(grid, heights, summit, shares);
     yield;
   }
 
