@@ -51,7 +51,7 @@ function seekView(): void {
   // A survey reports its best landmarks first, so its first peak will do.
   const isKnown = isHere && (status === 'complete' || bestPeak(sightings) !== undefined);
   if (!isKnown && status !== 'failed') return;
-  course = facingTheView(course, isHere ? sightings : []);
+  course = facingTheView(course, sightings, isHere ? observer : null);
   seeksView = false;
 }
 

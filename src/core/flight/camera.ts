@@ -1,5 +1,5 @@
 import { DEG_PER_RAD, RAD_PER_DEG, clamp, wrap180, wrap360 } from '@core/geo/angles';
-import { CURVE_RAD_PER_M } from '@core/geo/elevationAngle';
+import { CURVE_RAD_PER_M, elevationAngleDeg } from '@core/geo/elevationAngle';
 import { greatCircleM, travel, trueBearingDeg } from '@core/geo/sphere';
 import type { LatLon } from '@core/models/position';
 import type { Lens, SizePx } from '@core/view/projection';
@@ -43,27 +43,29 @@ export function cameraOnCourse(
   radiusM: number,
   view: SizePx,
 ): FlightCamera {
-  const { position, headingDeg, subjectDeg, tiltDeg, zoom } = course;
+  const { position, headingDeg, subjects, tiltDeg, zoom } = course;
   const aboveGroundM = heightAboveM(position, groundM);
   const hoverM = Math.hypot(aboveGroundM, HOVER_M);
   const climb = 1 - Math.exp(-aboveGroundM / 1500);
+  const [subject] = subjects;
   // A low, far range is brought closer.
+  const subjectDeg = subject ? elevationAngleDeg(0, subject.riseM, subject.distanceM) : 0;
   const lowFovDeg = clamp(26 + 4 * subjectDeg, 34, 56);
   const halfFovRad = (mix(lowFovDeg, 62, climb) / 2) * RAD_PER_DEG;
   const focalPx = Math.max(view.widthPx, view.heightPx) / 2 / Math.tan(halfFovRad);
   const rowDeg = (share: number): number =>
     Math.atan2(view.heightPx * share, focalPx) * DEG_PER_RAD;
-  const drawnSubjectDeg =
-    Math.atan(Math.tan(subjectDeg * RAD_PER_DEG) * HEIGHT_STRETCH) * DEG_PER_RAD;
-  const edgeDeg = landEdgeDeg(hoverM, radiusM);
-  const lowPitchDeg = Math.max(drawnSubjectDeg, edgeDeg) - rowDeg(0.02);
+  const topDeg = Math.max(
+    landEdgeDeg(hoverM, radiusM),
+    ...subjects.map(({ riseM, distanceM }) => drawnAngleDeg(riseM - hoverM, distanceM)),
+  );
   return {
     ...view,
     lat: position.lat,
     lon: position.lon,
     eyeMslM: groundM + hoverM,
     headingDeg,
-    pitchDeg: mix(lowPitchDeg, edgeDeg - rowDeg(0.14), climb) + tiltDeg,
+    pitchDeg: topDeg - rowDeg(mix(0.02, 0.14, climb)) + tiltDeg,
     focalPx: focalPx * zoom,
   };
 }

@@ -1,14 +1,15 @@
 import { DEG_PER_RAD, clamp, wrap180, wrap360 } from '@core/geo/angles';
+import { seenHeightMslM } from '@core/geo/elevationAngle';
 import { travel, trueBearingDeg } from '@core/geo/sphere';
-import { MAX_ALTITUDE_M, type Position } from '@core/models/position';
+import { MAX_ALTITUDE_M, type Observer, type Position } from '@core/models/position';
 import type { Sighting } from '@core/models/sighting';
 
 /** Where the user has asked the camera to be. */
 export interface Course {
   position: Position;
   headingDeg: number;
-  /** The elevation angle of the land that the view is framed on while near the ground. */
-  subjectDeg: number;
+  /** What the view is framed on, then the peaks behind it. Each rises from the viewer's ground. */
+  subjects: { riseM: number; distanceM: number }[];
   /** The user's own change to the pitch that suits the altitude. */
   tiltDeg: number;
   zoom: number;
@@ -24,10 +25,12 @@ export interface Steering {
 }
 
 const UNDERFOOT_M = 2000;
+/** The peaks that come into a phone's view behind its subject as the camera climbs. */
+const BACKDROP = { withinDeg: 15, count: 20 };
 const ZOOM = { min: 0.6, max: 6 };
 
 export function courseFrom(position: Position, headingDeg: number): Course {
-  return { position, headingDeg, subjectDeg: 0, tiltDeg: 0, zoom: 1 };
+  return { position, headingDeg, subjects: [], tiltDeg: 0, zoom: 1 };
 }
 
 /** The best-ranked visible peak, leaving out the one that the viewer stands on. */
@@ -39,14 +42,28 @@ export function bestPeak(sightings: readonly Sighting[]): Sighting | undefined {
 }
 
 /** Faces the best peak, or failing that the best landmark. Give the best rank first. */
-export function facingTheView(course: Course, sightings: readonly Sighting[]): Course {
-  const subject =
+export function facingTheView(
+  course: Course,
+  sightings: readonly Sighting[],
+  observer: Observer | null,
+): Course {
+  const best =
     bestPeak(sightings) ??
     sightings.find(({ visible, distanceM }) => visible && distanceM > UNDERFOOT_M);
-  return {
-    ...courseFrom(course.position, subject?.bearingDeg ?? course.headingDeg),
-    subjectDeg: subject?.elevationAngleDeg ?? 0,
-  };
+  if (!best || !observer) return courseFrom(course.position, course.headingDeg);
+  const backdrop = sightings.filter(
+    ({ bearingDeg, distanceM, landmark }) =>
+      distanceM > best.distanceM &&
+      Math.abs(wrap180(bearingDeg - best.bearingDeg)) < BACKDROP.withinDeg &&
+      landmark.kind === 'peak',
+  );
+  const subjects = [best, ...backdrop.slice(0, BACKDROP.count)].map(
+    ({ distanceM, elevationAngleDeg }) => {
+      const topMslM = seenHeightMslM(observer.eyeMslM, elevationAngleDeg, distanceM);
+      return { riseM: topMslM - observer.groundElevationM, distanceM };
+    },
+  );
+  return { ...courseFrom(course.position, best.bearingDeg), subjects };
 }
 
 export function heightAboveM({ altitudeM, altitudeRef }: Position, groundM: number): number {

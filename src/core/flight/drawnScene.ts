@@ -1,5 +1,4 @@
-import { RAD_PER_DEG } from '@core/geo/angles';
-import { CURVE_RAD_PER_M } from '@core/geo/elevationAngle';
+import { seenHeightMslM } from '@core/geo/elevationAngle';
 import { greatCircleM, trueBearingDeg } from '@core/geo/sphere';
 import type { Observer } from '@core/models/position';
 import type { Sighting } from '@core/models/sighting';
@@ -10,13 +9,6 @@ import { drawnAngleDeg, type FlightCamera } from './camera';
 /** Farther apart than this, what one place can see says little about the other. */
 export const SAME_VIEW_M = 2000;
 const LABEL_CANDIDATES = 2000;
-
-/** `elevationAngleDeg`, undone. */
-function seenHeightMslM(observer: Observer, angleDeg: number, distanceM: number): number {
-  return (
-    observer.eyeMslM + Math.tan(angleDeg * RAD_PER_DEG + distanceM * CURVE_RAD_PER_M) * distanceM
-  );
-}
 
 /** The best-ranked visible sightings of an observer, each turned to where the camera draws it. */
 export function drawnSightings(
@@ -30,7 +22,8 @@ export function drawnSightings(
     const seen = sightings[i]!;
     if (!seen.visible) continue;
     const { landmark, visible, rank } = seen;
-    const riseM = seenHeightMslM(observer, seen.elevationAngleDeg, seen.distanceM) - camera.eyeMslM;
+    const riseM =
+      seenHeightMslM(observer.eyeMslM, seen.elevationAngleDeg, seen.distanceM) - camera.eyeMslM;
     const distanceM = greatCircleM(camera, landmark);
     const bearingDeg = trueBearingDeg(camera, landmark);
     drawn.push({
@@ -56,7 +49,8 @@ export function drawnSkyline(skyline: Skyline, observer: Observer, camera: Fligh
     for (let j = 1; j < layers.length; j++)
       if (layers[j]!.angleDeg[i]! > top.angleDeg[i]!) top = layers[j]!;
     distanceM[i] = top.distanceM[i]!;
-    const riseM = seenHeightMslM(observer, top.angleDeg[i]!, distanceM[i]!) - camera.eyeMslM;
+    const riseM =
+      seenHeightMslM(observer.eyeMslM, top.angleDeg[i]!, distanceM[i]!) - camera.eyeMslM;
     angleDeg[i] = drawnAngleDeg(riseM, distanceM[i]!);
   }
   return { ...skyline, layers: [{ angleDeg, distanceM, isCrest: new Uint8Array(count).fill(1) }] };

@@ -69,7 +69,8 @@ describe('the opening view', () => {
   const hidden = sighting('peak', 20, 90_000, 4400, false);
   const underfoot = sighting('peak', 30, 40, 1601);
   const peak = sighting('peak', 250, 60_000, 4300);
-  const headingFor = (sightings) => facingTheView(courseFrom(DENVER, 77), sightings).headingDeg;
+  const headingFor = (sightings) =>
+    facingTheView(courseFrom(DENVER, 77), sightings, observer).headingDeg;
 
   test('faces the best visible peak, else the best landmark, else as before', () => {
     expect(headingFor([city, hidden, underfoot, peak, sighting('peak', 9, 5000, 2000)])).toBe(250);
@@ -80,7 +81,7 @@ describe('the opening view', () => {
   test.each([PHONE, DESKTOP])('has that peak mid-view, be it far or towering', (view) => {
     for (const subject of [peak, sighting('peak', 100, 4000, 3100)]) {
       const camera = cameraOnCourse(
-        facingTheView(courseFrom(DENVER, 0), [subject]),
+        facingTheView(courseFrom(DENVER, 0), [subject], observer),
         1600,
         2e5,
         view,
@@ -90,6 +91,24 @@ describe('the opening view', () => {
       expect(rowShare(camera, drawn.elevationAngleDeg)).toBeLessThan(0.6);
     }
   });
+
+  test.each([PHONE, DESKTOP])(
+    'leaves sky over a towering peak, and the range behind it, all the way up',
+    (view) => {
+      const subject = sighting('peak', 325, 12_000, 3850);
+      const peaks = [subject, sighting('peak', 330, 40_000, 5400)];
+      const course = facingTheView(courseFrom(DENVER, 0), peaks, observer);
+      for (let altitudeM = 0; altitudeM <= 15_000; altitudeM += 250) {
+        const climbed = { ...course, position: { ...DENVER, altitudeM } };
+        const camera = cameraOnCourse(climbed, 1600, 2e5, view);
+        const topsDeg = drawnSightings(peaks, observer, camera).map((one) => one.elevationAngleDeg);
+        const edgeDeg = landEdgeDeg(camera.eyeMslM - 1600, 2e5);
+        const topShare = rowShare(camera, Math.max(...topsDeg, edgeDeg));
+        expect(topShare).toBeGreaterThan(0.35);
+        expect(topShare).toBeLessThan(0.5);
+      }
+    },
+  );
 
   test('shows both land and sky at any altitude and radius', () => {
     const altitudes = fc.integer({ min: 0, max: 15_000 });
