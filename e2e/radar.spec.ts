@@ -65,3 +65,10 @@ test('a tap beside a dot opens it, and the count reveals hidden ones', async ({ 
   await button(page, /hidden by terrain/).click();
   await expect(button(page, /, behind terrain$/).first()).toBeVisible();
 });
+
+test('Nearby gives no bearing to the place where the viewer stands', async ({ page }) => {
+  await page.goto(linkTo('nearby', { lat: 40.7484, lon: -73.9857 }));
+  const row = button(page, /^Empire State Building,/);
+  await expect(row).toContainText('You are here');
+  await expect(row).not.toContainText('°');
+});

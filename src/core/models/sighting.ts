@@ -12,3 +12,6 @@ export interface Sighting {
   /** Higher wins a label. */
   rank: number;
 }
+
+/** Nearer than this, a bearing is only the error of the two positions. */
+export const HERE_WITHIN_M = 5;

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { greatCircleM, trueBearingDeg } from '@core/geo/sphere';
 import { MAX_RADIUS_M } from '@core/landmarks/sighting';
 import type { Landmark } from '@core/models/landmark';
+import { HERE_WITHIN_M } from '@core/models/sighting';
 import { STATE_NAMES } from '@core/models/states';
 import { leaveSearchFor } from '@features/search/leaveSearch';
 import { bearingText, distanceText, heightText } from '@lib/format';
@@ -22,9 +23,6 @@ import { Figure } from './Figure';
 import { TurnBanner } from './TurnBanner';
 import { useGroundHeight } from './useGroundHeight';
 import { useSighting } from './useSighting';
-
-/** Nearer than this, a bearing is only the error of the two positions. */
-const HERE_WITHIN_M = 5;
 
 export function LandmarkSheet({ landmark }: { landmark: Landmark }): ReactElement {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import type { Sighting } from '@core/models/sighting';
+import { HERE_WITHIN_M, type Sighting } from '@core/models/sighting';
 import { bearingText, distanceText } from '@lib/format';
 import { useSettings } from '@state/settings';
 import { openLandmarkSheet } from '@state/sheets';
@@ -18,7 +18,11 @@ export const NearbyRow = memo(function NearbyRow(props: { sighting: Sighting }):
   const { t } = useTranslation();
   const { colors } = useTheme();
   const units = useSettings((settings) => settings.units);
-  const details = [t(`kinds.${landmark.kind}.name`), bearingText(bearingDeg)];
+  const isHere = distanceM < HERE_WITHIN_M;
+  const details = [
+    t(`kinds.${landmark.kind}.name`),
+    isHere ? t('landmark.here') : bearingText(bearingDeg),
+  ];
   return (
     <PlaceRow
       icon={<KindIcon kind={landmark.kind} />}
@@ -28,8 +32,8 @@ export const NearbyRow = memo(function NearbyRow(props: { sighting: Sighting }):
       spoken={spokenListed(props.sighting, units, null)}
       onPress={() => openLandmarkSheet(landmark)}
     >
-      <View style={{ transform: [{ rotate: `${bearingDeg}deg` }] }}>
-        <Glyph name="arrow-up" size={24} color={colors.secondary} />
+      <View style={{ transform: [{ rotate: `${isHere ? 0 : bearingDeg}deg` }] }}>
+        <Glyph name={isHere ? 'map-marker' : 'arrow-up'} size={24} color={colors.secondary} />
       </View>
     </PlaceRow>
   );
