@@ -1,5 +1,5 @@
 import { DENVER, expect, expectAccessible, test } from './support';
-import { button, field, radio } from './support/controls';
+import { button, field, radio, touchStroke } from './support/controls';
 import {
   LONGS_PEAK,
   heading,
@@ -8,7 +8,6 @@ import {
   middleOf,
   missDeg,
   openAtEstesPark,
-  touchStroke,
 } from './support/horizon';
 
 test('one peak aligns a compass that is 20° off, and a guide leads back to it', async ({

@@ -1,6 +1,7 @@
 import { DENVER, ESTES_PARK, PHONE, expect, linkTo, test } from './support';
 import { expectUsable } from './support/audit';
-import { IN_PICTURE, heading, longsAnchor, middleOf, touchStroke } from './support/horizon';
+import { touchStroke } from './support/controls';
+import { IN_PICTURE, heading, longsAnchor, middleOf } from './support/horizon';
 
 test('with no compass the tab is hidden, and the scene turns by keys and drag', async ({
   page,

@@ -1,6 +1,12 @@
 import { expect, expectAccessible, test } from './support';
-import { button, dialog, field, typeViewpoint, viewpointBar } from './support/controls';
-import { touchStroke } from './support/horizon';
+import {
+  button,
+  dialog,
+  field,
+  touchStroke,
+  typeViewpoint,
+  viewpointBar,
+} from './support/controls';
 import { FORMAT_1, campRecords, seedStorage } from './support/storage';
 
 const PIKES_KEY = 'landmarks/saved/landmark/gnis:204770';

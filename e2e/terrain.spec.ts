@@ -9,7 +9,7 @@ import {
   linkTo,
   test,
 } from './support';
-import { button, typeViewpoint, viewpointBar } from './support/controls';
+import { button, touchStroke, typeViewpoint, viewpointBar } from './support/controls';
 import {
   expectSkyOverLand,
   frameCount,
@@ -148,23 +148,6 @@ test('the slider runs from 0 to 15,000 m above ground, by keyboard too', async (
 test.describe('by touch', () => {
   test.use({ hasTouch: true });
 
-  async function swipe(devtools, from, to) {
-    const at = (share) =>
-      from.map(([x, y], id) => ({
-        id,
-        x: x + (to[id][0] - x) * share,
-        y: y + (to[id][1] - y) * share,
-      }));
-    await devtools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: at(0) });
-    for (let step = 1; step <= 8; step++) {
-      await devtools.send('Input.dispatchTouchEvent', {
-        type: 'touchMove',
-        touchPoints: at(step / 8),
-      });
-    }
-    await devtools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-  }
-
   test('two fingers tilt and zoom in place, and one moves', async ({ page, devtools }) => {
     await open(page, ESTES_PARK);
     const summitY = async () => {
@@ -174,34 +157,37 @@ test.describe('by touch', () => {
       return dot.y + dot.height / 2 - view.y - view.height / 2;
     };
     const startY = await summitY();
-    await swipe(
+    await touchStroke(
       devtools,
       [
         [150, 520],
-        [250, 520],
+        [150, 620],
       ],
       [
-        [150, 620],
+        [250, 520],
         [250, 620],
       ],
     );
     const tiltedY = await summitY();
     expect(tiltedY - startY).toBeGreaterThan(60);
-    await swipe(
+    await touchStroke(
       devtools,
       [
         [140, 600],
-        [250, 600],
+        [75, 600],
       ],
       [
-        [75, 600],
+        [250, 600],
         [315, 600],
       ],
     );
     expect((await summitY()) / tiltedY).toBeGreaterThan(1.3);
     expect(await barPlace(page)).toEqual(ESTES_PARK);
 
-    await swipe(devtools, [[60, 150]], [[60, 400]]);
+    await touchStroke(devtools, [
+      [60, 150],
+      [60, 400],
+    ]);
     await expect.poll(async () => (await barPlace(page)).lat).toBeLessThan(ESTES_PARK.lat - 0.015);
   });
 });

@@ -9,3 +9,19 @@ export async function typeViewpoint(page, texts) {
   await viewpointBar(page).click();
   for (const [name, text] of Object.entries(texts)) await field(page, name).fill(text);
 }
+
+/** Moves fingers in straight lines. Each is given as its first and its last point. */
+export async function touchStroke(devtools, ...fingers) {
+  const send = (type, share) =>
+    devtools.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: fingers.map(([[x0, y0], [x1, y1]], id) => ({
+        id,
+        x: x0 + (x1 - x0) * share,
+        y: y0 + (y1 - y0) * share,
+      })),
+    });
+  await send('touchStart', 0);
+  for (let step = 1; step <= 20; step++) await send('touchMove', step / 20);
+  await devtools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}

@@ -43,22 +43,6 @@ export async function missDeg(page, dot, { bearing, elevation }, [heading, pitch
 export const heading = (page, degrees) =>
   page.getByRole('img', { name: new RegExp(`^Heading ${degrees}°`) });
 
-/** Moves fingers in straight lines. Each is given as its first and its last point. */
-export async function touchStroke(devtools, ...fingers) {
-  const send = (type, share) =>
-    devtools.send('Input.dispatchTouchEvent', {
-      type,
-      touchPoints: fingers.map(([[x0, y0], [x1, y1]], id) => ({
-        id,
-        x: x0 + (x1 - x0) * share,
-        y: y0 + (y1 - y0) * share,
-      })),
-    });
-  await send('touchStart', 0);
-  for (let step = 1; step <= 20; step++) await send('touchMove', step / 20);
-  await devtools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-}
-
 export async function middleOf(locator) {
   const { x, y, width, height } = await locator.boundingBox();
   return [x + width / 2, y + height / 2];
