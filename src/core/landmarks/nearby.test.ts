@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { wrap360 } from '@core/geo/angles';
 import { greatCircleM, travel } from '@core/geo/sphere';
-import { LANDMARK_KINDS } from '@core/models/landmark';
+import { LANDMARK_KINDS, plainLandmark } from '@core/models/landmark';
 import { runJob } from '@core/work/job';
 import { scatterLandmarks, testLandmark, testPack } from '@test/pack';
 
@@ -72,7 +72,9 @@ test('a box around the world reads only the few cells that hold the best', async
 test('a remembered landmark is found by its id, even when it has moved', async () => {
   const lake = testLandmark({ id: 'gnis:1', name: 'Lake', lat: 39, lon: -120 });
   const pack = await testPack({ landmarks: [lake, { ...lake, id: 'gnis:2', sourceId: '2' }] });
-  expect(await runJob(findLandmark(pack, 'gnis:1', lake))).toMatchObject(lake);
-  expect(await runJob(findLandmark(pack, 'gnis:1', travel(lake, 0, 20_000)))).toMatchObject(lake);
+  expect(plainLandmark(await runJob(findLandmark(pack, 'gnis:1', lake)))).toEqual(lake);
+  expect(
+    plainLandmark(await runJob(findLandmark(pack, 'gnis:1', travel(lake, 0, 20_000)))),
+  ).toEqual(lake);
   expect(await runJob(findLandmark(pack, 'gnis:3', lake))).toBeNull();
 });

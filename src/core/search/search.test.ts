@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { greatCircleM } from '@core/geo/sphere';
-import { LANDMARK_KINDS } from '@core/models/landmark';
+import { LANDMARK_KINDS, plainLandmark } from '@core/models/landmark';
 import { runJob } from '@core/work/job';
 import { packOf, testLandmark, testPack } from '@test/pack';
 
@@ -116,7 +116,7 @@ describe('as people type', () => {
       const hits = await runJob(searchNames(pack, `${place.name} ${place.state}`, DENVER));
       const hit = hits.find(({ state }) => state === place.state);
       expect(Math.abs(hit.distanceM - greatCircleM(DENVER, place))).toBeLessThan(30);
-      expect(await runJob(landmarkOf(pack, hit))).toMatchObject(place);
+      expect(plainLandmark(await runJob(landmarkOf(pack, hit)))).toEqual(place);
     }
   });
 

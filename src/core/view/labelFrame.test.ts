@@ -84,7 +84,8 @@ test.each([
       }
       previous = frame;
     }
-    expect(changes).toBeGreaterThan(5);
+    // Near the nadir a pan turns the view about its middle, so few labels cross an edge.
+    expect(changes).toBeGreaterThan(pitchDeg < -70 ? 5 : 30);
     expect(flickers).toEqual([]);
   },
 );
@@ -149,7 +150,7 @@ describe.each([
           if (other) faults.push(`${pill.id} on ${other.id}`);
         });
       }
-      expect(drawn).toBeGreaterThan(100);
+      expect(drawn).toBeGreaterThan(200 / scale);
       expect(faults).toEqual([]);
     },
   );
